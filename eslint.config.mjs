@@ -1,0 +1,75 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+/** The other directories of src/ that each directory may import. */
+const ALLOWED_DIRECTORIES = {
+  domain: [],
+  platform: ['domain'],
+  api: ['domain'],
+  stores: ['domain', 'platform'],
+  shared: ['domain', 'platform', 'assets'],
+  features: ['domain', 'platform', 'assets', 'api', 'stores', 'shared'],
+};
+
+const SOURCE_RESTRICTIONS = [
+  { regex: '^\\.\\./', message: 'Import from another directory with the @/ prefix.' },
+  { regex: '^@(dev|tests)/', message: 'src/ must not import dev/ or tests/.' },
+  { regex: '^@/features/[^/]+/', message: 'Import another feature through its index.ts.' },
+];
+
+const DOMAIN_RESTRICTION = {
+  regex: '^(@?react|@tanstack|@notifee|i18next|zustand)',
+  message: 'src/domain is pure TypeScript and must not import UI or platform libraries.',
+};
+
+function createBoundaryConfig([directory, allowedDirectories]) {
+  const importable = [directory, ...allowedDirectories];
+  const patterns = [
+    ...SOURCE_RESTRICTIONS,
+    {
+      regex: `^@/(?!(${importable.join('|')})(/|$))`,
+      message: `src/${directory} may import ${importable.join(', ')}.`,
+    },
+    ...(directory === 'domain' ? [DOMAIN_RESTRICTION] : []),
+  ];
+  return { files: [`src/${directory}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+export default defineConfig([
+  globalIgnores(['android', 'ios', 'server', 'vendor', 'build', '.cache', 'coverage', 'src/api/schema.d.ts']),
+  js.configs.recommended,
+  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  { files: ['*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{ts,mts,tsx}'], extends: [tseslint.configs.recommended] },
+  {
+    files: ['{src,dev,scripts}/**/*.{ts,mts,tsx}'],
+    extends: [tseslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+    },
+  },
+  { files: ['{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'no-console': 'error',
+      'no-restricted-imports': ['error', { patterns: SOURCE_RESTRICTIONS }],
+    },
+  },
+  ...Object.entries(ALLOWED_DIRECTORIES).map(createBoundaryConfig),
+]);

@@ -1,0 +1,26 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@notifee',
+  '@open-draft',
+  'p-limit',
+  'quick-lru',
+  'rettime',
+  'standard-navigation',
+  'until-async',
+  'uuid',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/tests'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  moduleNameMapper: {
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@tests/(.*)$': '<rootDir>/tests/$1',
+  },
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  testTimeout: 60_000,
+};
