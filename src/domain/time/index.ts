@@ -1,0 +1,5 @@
+export * from './dates';
+export * from './local-time';
+export * from './months';
+export * from './units';
+export * from './zones';
