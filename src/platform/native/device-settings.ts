@@ -1,0 +1,12 @@
+import { Linking } from 'react-native';
+import { getCountry, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
+
+import type { DeviceSettings } from '@/platform';
+
+export const nativeDeviceSettings: DeviceSettings = {
+  getTimeZone,
+  getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
+  getCountryCode: getCountry,
+  uses24HourClock,
+  openSystemSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,3 @@
+export * from './collection';
+export * from './document-store';
+export * from './record-store';
