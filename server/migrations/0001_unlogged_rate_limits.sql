@@ -1,0 +1,2 @@
+-- Counters are disposable, and drizzle-kit cannot declare an unlogged table.
+ALTER TABLE "rate_limits" SET UNLOGGED;

@@ -1,0 +1,17 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+export type RunningServer = { url: string; stop: () => Promise<void> };
+
+/** Serves `listener`; port 0 selects an ephemeral port. `stop` waits for the requests in flight. */
+export async function startHttpServer(listener: RequestListener, port = 0, host = '127.0.0.1'): Promise<RunningServer> {
+  const server = createServer(listener).listen(port, host);
+  await once(server, 'listening');
+  return {
+    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    async stop() {
+      await once(server.close(), 'close');
+    },
+  };
+}
