@@ -1,3 +1,6 @@
 import { defineConfig } from 'drizzle-kit';
 
-export default defineConfig({ dialect: 'postgresql', schema: './src/**/tables.ts', out: './migrations' });
+export const TABLES_GLOB = './src/**/tables.ts';
+export const MIGRATIONS_DIRECTORY = './migrations';
+
+export default defineConfig({ dialect: 'postgresql', schema: TABLES_GLOB, out: MIGRATIONS_DIRECTORY });

@@ -3,28 +3,10 @@ import createClient, { type Client } from 'openapi-fetch';
 import { SECOND_MS } from '@/domain/time';
 
 import { BackendError, type BackendErrorKind } from './backend-error';
+import { fetchText, TimeoutError } from './fetch-text';
 import type { paths } from './schema';
 
-export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
-
 export type BackendClient = Client<paths>;
-
-/** Fetches `request` and reads its whole body within REQUEST_TIMEOUT_MS. */
-async function fetchText(request: Request): Promise<{ response: Response; text: string }> {
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  request.signal.addEventListener('abort', abortRequest);
-  try {
-    const response = await fetch(request, { signal: controller.signal });
-    return { response, text: await response.text() };
-  } catch (cause) {
-    const hasTimedOut = controller.signal.aborted && !request.signal.aborted;
-    throw new BackendError(hasTimedOut ? 'timeout' : 'network', { cause });
-  } finally {
-    clearTimeout(timer);
-  }
-}
 
 function parseJsonObject(text: string): { error?: unknown } | null {
   try {
@@ -52,7 +34,9 @@ function getErrorKind(status: number, errorCode: unknown): BackendErrorKind {
 }
 
 async function fetchOrThrow(request: Request): Promise<Response> {
-  const { response, text } = await fetchText(request);
+  const { response, text } = await fetchText(request).catch((cause: unknown) => {
+    throw new BackendError(cause instanceof TimeoutError ? 'timeout' : 'network', { cause });
+  });
   const body = parseJsonObject(text);
   if (!response.ok) {
     const retryAfterMs = parseRetryAfterMs(response.headers);

@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+/** Clients time out after 10 seconds, so an older request has nobody to answer. */
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
 export type RunningServer = { url: string; stop: () => Promise<void> };
 
 /** Serves `listener`; port 0 selects an ephemeral port. `stop` waits for the requests in flight. */
@@ -11,7 +14,9 @@ export async function startHttpServer(listener: RequestListener, port = 0, host 
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
     async stop() {
+      const timer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await once(server.close(), 'close');
+      clearTimeout(timer);
     },
   };
 }
