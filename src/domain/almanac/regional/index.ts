@@ -1,0 +1,3 @@
+export * from './sankranti';
+export * from './solar-day';
+export * from './solar-months';

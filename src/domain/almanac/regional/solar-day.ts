@@ -1,0 +1,33 @@
+import { findAlmanacDayStart, findDaylight } from '@/domain/almanac/rise-set';
+import type { GeoLocation } from '@/domain/places';
+import { type Instant, type Interval, type IsoDate, toInstant } from '@/domain/time';
+
+import { memoize } from './memoize';
+
+export type SolarDay = {
+  /** The instant whose tithi the date takes: sunrise, or local noon when there is none. */
+  start: Instant;
+  /** Sunrise to sunset, or 06:00 to 18:00 when `isPolar`. */
+  daylight: Interval;
+  /** Whether the date lacks a sunrise that is followed by a sunset. */
+  isPolar: boolean;
+};
+
+function computeSolarDay(date: IsoDate, place: GeoLocation): SolarDay {
+  const daylight = findDaylight(date, place);
+  if (daylight !== null) return { start: daylight.start, daylight, isPolar: false };
+  return {
+    start: findAlmanacDayStart(date, place),
+    daylight: { start: toInstant(`${date}T06:00`, place.timeZone), end: toInstant(`${date}T18:00`, place.timeZone) },
+    isPolar: true,
+  };
+}
+
+export const findSolarDay = memoize(computeSolarDay, (date, { lat, lon, timeZone }) =>
+  [date, lat, lon, timeZone].join(),
+);
+
+/** Returns the instant that is `fraction` (0-1) of the way through `interval`. */
+export function interpolateInstant({ start, end }: Interval, fraction: number): Instant {
+  return Math.round(start + (end - start) * fraction);
+}
