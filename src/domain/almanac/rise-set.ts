@@ -1,7 +1,10 @@
 import type { GeoLocation } from '@/domain/places';
 import { DAY_MS, getCivilDay, type Instant, type Interval, type IsoDate, toInstant } from '@/domain/time';
 
-import { findSkyEvent, type SkyEvent } from './ephemeris';
+import { findSkyEvent, type SkyEvent } from './horizon';
+
+/** Every event recurs within this time, even at the poles. */
+const MAX_EVENT_GAP_MS = 370 * DAY_MS;
 
 /** Returns the first `event` in the civil day of `date` at `place`, or `null` when there is none. */
 export function findDayEvent(event: SkyEvent, date: IsoDate, place: GeoLocation): Instant | null {
@@ -19,8 +22,15 @@ export function findAlmanacDayStart(date: IsoDate, place: GeoLocation): Instant 
 
 /** Returns the interval from the sunrise of `date` to the following sunset, or `null` when either is missing. */
 export function findDaylight(date: IsoDate, place: GeoLocation): Interval | null {
-  const start = findDayEvent('sunrise', date, place);
-  if (start === null) return null;
-  const end = findSkyEvent('sunset', { start, end: start + DAY_MS }, place);
-  return end === null ? null : { start, end };
+  const sunrise = findDayEvent('sunrise', date, place);
+  if (sunrise === null) return null;
+  const sunset = findSkyEvent('sunset', { start: sunrise, end: sunrise + DAY_MS }, place);
+  return sunset === null ? null : { start: sunrise, end: sunset };
+}
+
+/** Returns the first `event` from `instant` on. */
+export function findNextSkyEvent(event: SkyEvent, instant: Instant, place: GeoLocation): Instant {
+  const eventTime = findSkyEvent(event, { start: instant, end: instant + MAX_EVENT_GAP_MS }, place);
+  if (eventTime === null) throw new Error(`No ${event} follows instant ${instant} at lat ${place.lat}`);
+  return eventTime;
 }
