@@ -41,7 +41,7 @@ export function createVersionedStorage<Value>(
   async function writeValues(entries: [string, Value][]): Promise<void> {
     const texts: Record<string, string> = {};
     for (const [key, value] of entries) {
-      texts[key] = JSON.stringify({ version, value: schema.parse(value) });
+      texts[key] = JSON.stringify({ version, value: schema.encode(value) });
       const unreadableText = unreadableTexts.get(key);
       if (unreadableText !== undefined) texts[`unreadable/${key}/${createUuid()}`] = unreadableText;
     }
