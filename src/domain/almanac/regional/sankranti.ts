@@ -1,8 +1,8 @@
 import { computeElementIndex, findNextElementStart, getNextIndex } from '@/domain/almanac/elements';
+import { memoize } from '@/domain/memoize';
 import type { GeoLocation } from '@/domain/places';
 import { addDays, type Instant, type IsoDate, MINUTE_MS, toLocalDate } from '@/domain/time';
 
-import { memoize } from './memoize';
 import { findSolarDay, interpolateInstant } from './solar-day';
 
 /** The Sun's entry into sidereal sign `signIndex` (1 is Mesha) in the Gregorian `year`. */
@@ -12,6 +12,8 @@ export type SolarTradition = 'tamil' | 'malayalam' | 'bengali';
 
 /** How a sankranti is assigned to a date. A tradition's rule gives day 1 of its month. */
 export type SankrantiRule = SolarTradition | 'civilDate' | 'nextSunrise';
+
+export type SankrantiReason = { type: 'sankranti'; sankranti: Sankranti; rule: SankrantiRule };
 
 /** Indices of the signs that a rule names. */
 export const SIGNS = { mesha: 1, karka: 4, simha: 5, vrishchika: 8, dhanu: 9, makara: 10 } as const;
@@ -46,4 +48,12 @@ export function findSankrantiDate(sankranti: Sankranti, rule: SankrantiRule, pla
   const { start, daylight } = findSolarDay(civilDate, place);
   const cutoffs = { tamil: daylight.end, malayalam: interpolateInstant(daylight, 3 / 5), nextSunrise: start };
   return sankranti.instant < cutoffs[rule] ? civilDate : addDays(civilDate, 1);
+}
+
+export function selectSankrantiDate(
+  sankranti: Sankranti,
+  rule: SankrantiRule,
+  place: GeoLocation,
+): { date: IsoDate; reason: SankrantiReason } {
+  return { date: findSankrantiDate(sankranti, rule, place), reason: { type: 'sankranti', sankranti, rule } };
 }

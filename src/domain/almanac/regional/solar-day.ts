@@ -1,8 +1,7 @@
 import { findAlmanacDayStart, findDaylight } from '@/domain/almanac/rise-set';
+import { memoize } from '@/domain/memoize';
 import type { GeoLocation } from '@/domain/places';
-import { type Instant, type Interval, type IsoDate, toInstant } from '@/domain/time';
-
-import { memoize } from './memoize';
+import { addDays, type Instant, type Interval, type IsoDate, toInstant, toLocalDate } from '@/domain/time';
 
 export type SolarDay = {
   /** The instant whose tithi the date takes: sunrise, or local noon when there is none. */
@@ -26,6 +25,12 @@ function computeSolarDay(date: IsoDate, place: GeoLocation): SolarDay {
 export const findSolarDay = memoize(computeSolarDay, (date, { lat, lon, timeZone }) =>
   [date, lat, lon, timeZone].join(),
 );
+
+/** Returns the date of the almanac day, from sunrise to sunrise, that contains `instant`. */
+export function findAlmanacDate(instant: Instant, place: GeoLocation): IsoDate {
+  const civilDate = toLocalDate(instant, place.timeZone);
+  return instant < findSolarDay(civilDate, place).start ? addDays(civilDate, -1) : civilDate;
+}
 
 /** Returns the instant that is `fraction` (0-1) of the way through `interval`. */
 export function interpolateInstant({ start, end }: Interval, fraction: number): Instant {

@@ -1,10 +1,9 @@
+import { listIntegers } from '@/domain/arrays';
 import type { GeoLocation } from '@/domain/places';
-import { addDays, addMonths, type IsoDate, parseDate } from '@/domain/time';
+import { addDays, addMonths, countMonthsBetween, type IsoDate, parseDate } from '@/domain/time';
 
+import type { DateRange } from './date-range';
 import { findNextSankranti, findSankranti, findSankrantiDate, type Sankranti, type SolarTradition } from './sankranti';
-
-/** The dates from `firstDate` to `lastDate`, both included. */
-export type DateRange = { firstDate: IsoDate; lastDate: IsoDate };
 
 /** Returns the dates of the solar month that `sankranti` opens. */
 export function findSolarMonth(sankranti: Sankranti, tradition: SolarTradition, place: GeoLocation): DateRange {
@@ -15,7 +14,7 @@ export function findSolarMonth(sankranti: Sankranti, tradition: SolarTradition, 
 }
 
 /** Returns the one sankranti in the Gregorian month of `date`. April has that of sign 1. */
-export function findSankrantiInMonth(date: IsoDate): Sankranti {
+function findSankrantiInMonth(date: IsoDate): Sankranti {
   const { year, month } = parseDate(date);
   return findSankranti(year, ((month + 8) % 12) + 1);
 }
@@ -24,4 +23,10 @@ export function findSankrantiInMonth(date: IsoDate): Sankranti {
 export function findOpeningSankranti(date: IsoDate, tradition: SolarTradition, place: GeoLocation): Sankranti {
   const sankranti = findSankrantiInMonth(date);
   return findSankrantiDate(sankranti, tradition, place) <= date ? sankranti : findSankrantiInMonth(addMonths(date, -1));
+}
+
+/** Returns the sankranti of each Gregorian month that `range` touches. */
+export function listSankrantis({ firstDate, lastDate }: DateRange): Sankranti[] {
+  const monthOffsets = listIntegers(0, countMonthsBetween(firstDate, lastDate));
+  return monthOffsets.map((monthOffset) => findSankrantiInMonth(addMonths(firstDate, monthOffset)));
 }
