@@ -5,6 +5,7 @@ import type { PgBoss } from 'pg-boss';
 import type { Config } from '@/config';
 import type { Database } from '@/db/database';
 import { FEEDBACK_ROUTES } from '@/feedback/routes';
+import { createFeedContext, FEED_ROUTES } from '@/feeds/routes';
 import { HEALTH_ROUTES } from '@/health/routes';
 import { createErrorHandler } from '@/http/error-handler';
 import { HttpError } from '@/http/errors';
@@ -28,6 +29,11 @@ export function createApp({ config, database, jobQueue, logger }: AppDependencie
     createRouter(FEEDBACK_ROUTES, { database, jobQueue }, [
       createRateLimiter(database, { name: 'feedback', requestCount: config.FEEDBACK_RATE_LIMIT, windowSeconds: 600 }),
       express.json({ limit: BODY_LIMIT }),
+    ]),
+  );
+  app.use(
+    createRouter(FEED_ROUTES, createFeedContext(config, database), [
+      createRateLimiter(database, { name: 'api', requestCount: config.API_RATE_LIMIT, windowSeconds: 60 }),
     ]),
   );
 

@@ -2,11 +2,12 @@ import { OpenApiGeneratorV31, type ResponseConfig, type RouteConfig } from '@ast
 import { z } from 'zod';
 
 import { FEEDBACK_ROUTES } from '@/feedback/routes';
+import { FEED_ROUTES } from '@/feeds/routes';
 import { HEALTH_ROUTES } from '@/health/routes';
 import { ERROR_STATUSES } from '@/http/errors';
 import type { RouteContract } from '@/http/route';
 
-const ROUTES: RouteContract[] = [...HEALTH_ROUTES, ...FEEDBACK_ROUTES];
+const ROUTES: RouteContract[] = [...HEALTH_ROUTES, ...FEEDBACK_ROUTES, ...FEED_ROUTES];
 
 function describeResponse(description: string, schema: z.ZodType): ResponseConfig {
   return { description, content: { 'application/json': { schema } } };
