@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { DAY_MS, isSupportedDate, MAX_DATE, MIN_DATE } from '@/domain/time';
+
+import { type EventContent, type EventFields, REMINDER_MINUTES } from './event';
+
+export const MAX_TITLE_LENGTH = 120;
+
+/** Below the length at which Google truncates a description. */
+export const MAX_NOTES_LENGTH = 8000;
+
+/** The `message` of each validation issue. The editor translates it. */
+export const EVENT_FIELD_ERRORS = [
+  'titleRequired',
+  'titleTooLong',
+  'notesTooLong',
+  'dateOutOfRange',
+  'endBeforeStart',
+] as const;
+export type EventFieldError = (typeof EVENT_FIELD_ERRORS)[number];
+
+/** Returns whether `instant` is on a supported date in at least one zone. */
+function isSupportedInstant(instant: number): boolean {
+  return instant >= Date.parse(MIN_DATE) - DAY_MS && instant < Date.parse(MAX_DATE) + 2 * DAY_MS;
+}
+
+/**
+ * Creates the rules of the editable fields. Text is trimmed, and empty notes become `null`. Text that equals
+ * `original`'s is accepted at any length, so that editing an imported event never forces a change to its title.
+ */
+export function createEventFieldsSchema(original: EventContent | null): z.ZodType<EventFields, EventFields> {
+  const commonShape = {
+    title: z
+      .string()
+      .trim()
+      .refine((title) => title !== '' || title === original?.title, 'titleRequired')
+      .refine((title) => title.length <= MAX_TITLE_LENGTH || title === original?.title, 'titleTooLong'),
+    notes: z
+      .string()
+      .trim()
+      .refine((notes) => notes.length <= MAX_NOTES_LENGTH || notes === original?.notes, 'notesTooLong')
+      .nullable()
+      .overwrite((notes) => (notes === '' ? null : notes)),
+    reminderMinutes: z.literal(REMINDER_MINUTES).nullable(),
+    syncEnabled: z.boolean(),
+  };
+  const date = z.string().refine(isSupportedDate, 'dateOutOfRange');
+  const instant = z.number().refine(isSupportedInstant, 'dateOutOfRange');
+
+  return z
+    .discriminatedUnion('allDay', [
+      z.object({ ...commonShape, allDay: z.literal(true), start: date, end: date }),
+      z.object({ ...commonShape, allDay: z.literal(false), start: instant, end: instant }),
+    ])
+    .refine(({ start, end }) => end >= start, { error: 'endBeforeStart', path: ['end'] });
+}
