@@ -1,8 +1,14 @@
+export type SignInResult =
+  | { status: 'signedIn'; accountEmail: string }
+  | { status: 'cancelled' }
+  /** The user signed in without allowing access to the calendar. */
+  | { status: 'scopeDenied' };
+
 export type GoogleAuth = {
-  /** Runs the consent flow. Resolves to the account's e-mail address, or to `null` when the user cancels. */
-  signIn: () => Promise<string | null>;
-  /** Revokes the refresh token and removes it from the device. */
-  signOut: () => Promise<void>;
-  /** Resolves to an access token, or to `null` when the refresh token is missing or no longer valid. */
-  getAccessToken: (options: { forceRefresh: boolean }) => Promise<string | null>;
+  /** Runs the consent flow and stores the refresh token. */
+  signIn: () => Promise<SignInResult>;
+  /** Removes the refresh token from the device and revokes it. `isRevoked` is `false` when Google was not reached. */
+  signOut: () => Promise<{ isRevoked: boolean }>;
+  /** Resolves to an access token, or to `null` when the device has no valid refresh token for `accountEmail`. */
+  getAccessToken: (accountEmail: string, options: { forceRefresh: boolean }) => Promise<string | null>;
 };

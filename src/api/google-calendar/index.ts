@@ -1,0 +1,1 @@
+export { createGoogleCalendarClient } from './client';
