@@ -1,4 +1,5 @@
 import type { ElementSpan } from '@/domain/almanac';
+import { memoize } from '@/domain/memoize';
 import type { NamedLocation } from '@/domain/places';
 import { getCivilDay, type Interval, type IsoDate } from '@/domain/time';
 
@@ -25,13 +26,15 @@ export type UntimedBirthDetails = {
   tithiSpans: ElementSpan[];
 };
 
-/** Returns the one to three stars of `date` in `timeZone`, or none for a date that the zone skipped. */
-export function listStarCandidates(date: IsoDate, timeZone: string): StarCandidate[] {
+function computeStarCandidates(date: IsoDate, timeZone: string): StarCandidate[] {
   return listClippedSpans('nakshatra', getCivilDay(date, timeZone)).map((span) => ({
     ...span,
     moonSignSpans: listClippedSpans('moonSign', span),
   }));
 }
+
+/** Returns the one to three stars of `date` in `timeZone`, or none for a date that the zone skipped. */
+export const listStarCandidates = memoize(computeStarCandidates, (date, timeZone) => [date, timeZone].join());
 
 export function computeUntimedBirthDetails(selection: StarSelection): UntimedBirthDetails {
   const { birthDate, place, nakshatraIndex, moonSignIndex } = selection;
