@@ -20,3 +20,23 @@ export const namedLocationSchema = geoLocationSchema.extend({
 
 /** A location that the user picked. Birth star profiles store their own copy. */
 export type NamedLocation = z.infer<typeof namedLocationSchema>;
+
+const areaSchema = z.object({
+  /** ISO 3166-1 alpha-2. */
+  countryCode: z.string().length(2),
+  state: z.string().nullable(),
+  /** Known for India only. */
+  district: z.string().nullable(),
+});
+
+export type Area = z.infer<typeof areaSchema>;
+
+export const localitySchema = namedLocationSchema.extend({ area: areaSchema.nullable() });
+
+/** A location with its administrative area, which is `null` for one entered by coordinates. */
+export type Locality = z.infer<typeof localitySchema>;
+
+export const placeSchema = localitySchema.extend({ isDefault: z.boolean() });
+
+/** A saved location. */
+export type Place = z.infer<typeof placeSchema>;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { type Locality, localitySchema, type Place, placeSchema } from './place';
+
+/** `denied` can be requested again, `blocked` needs the system settings, and `unavailable` means location is off. */
+const LOCATION_FAILURES = ['denied', 'blocked', 'timeout', 'unavailable'] as const;
+export type LocationFailure = (typeof LOCATION_FAILURES)[number];
+
+export const placeSelectionSchema = z.object({
+  /** At most one is the default. Without a default, the almanac follows the device's location. */
+  savedPlaces: z.array(placeSchema),
+  lastFix: localitySchema.nullable(),
+  /** Why the latest position request failed; `null` after a success and before the first request. */
+  locationFailure: z.enum(LOCATION_FAILURES).nullable(),
+});
+
+export type PlaceSelection = z.infer<typeof placeSelectionSchema>;
+
+export const EMPTY_PLACE_SELECTION: PlaceSelection = { savedPlaces: [], lastFix: null, locationFailure: null };
+
+export function getDefaultPlace({ savedPlaces }: PlaceSelection): Place | null {
+  return savedPlaces.find(({ isDefault }) => isDefault) ?? null;
+}
+
+/** Returns the place that the almanac is computed for, or `null` when the user has to choose one. */
+export function getActivePlace(selection: PlaceSelection): Locality | null {
+  return getDefaultPlace(selection) ?? selection.lastFix;
+}
+
+/** Returns whether the user asked for the device's location, successfully or not, and has no default place. */
+export function isFollowingDevice(selection: PlaceSelection): boolean {
+  return getDefaultPlace(selection) === null && (selection.lastFix !== null || selection.locationFailure !== null);
+}
+
+/** Returns whether the active place is a fix that the latest position request confirmed. */
+export function isAtCurrentLocation(selection: PlaceSelection): boolean {
+  return isFollowingDevice(selection) && selection.locationFailure === null;
+}
+
+export function clearDefaultPlace(selection: PlaceSelection): PlaceSelection {
+  return { ...selection, savedPlaces: selection.savedPlaces.map((place) => ({ ...place, isDefault: false })) };
+}
+
+/** Appends `place`, or replaces the saved place with its id. */
+export function savePlace(selection: PlaceSelection, place: Place): PlaceSelection {
+  const { savedPlaces } = place.isDefault ? clearDefaultPlace(selection) : selection;
+  const placesById = new Map([...savedPlaces, place].map((savedPlace) => [savedPlace.id, savedPlace]));
+  return { ...selection, savedPlaces: [...placesById.values()] };
+}
+
+/** Makes `locality` the default and forgets the last fix, so that an old position never becomes active again. */
+export function setDefaultPlace(selection: PlaceSelection, locality: Locality): PlaceSelection {
+  return { ...savePlace(selection, { ...locality, isDefault: true }), lastFix: null, locationFailure: null };
+}
+
+/** Removing the default place promotes no other one. */
+export function removePlace(selection: PlaceSelection, placeId: string): PlaceSelection {
+  return { ...selection, savedPlaces: selection.savedPlaces.filter(({ id }) => id !== placeId) };
+}
+
+/** Makes `fix` the active place. */
+export function recordFix(selection: PlaceSelection, fix: Locality): PlaceSelection {
+  return { ...clearDefaultPlace(selection), lastFix: fix, locationFailure: null };
+}
+
+/** Leaves the active place as it is. */
+export function recordLocationFailure(selection: PlaceSelection, locationFailure: LocationFailure): PlaceSelection {
+  return { ...selection, locationFailure };
+}
