@@ -1,0 +1,2 @@
+export * from './holiday-table';
+export * from './holidays';
