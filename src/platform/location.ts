@@ -1,9 +1,10 @@
-export type LocationResult =
-  { status: 'granted'; lat: number; lon: number } | { status: 'denied' | 'blocked' | 'timeout' };
+import type { Coordinates, LocationFailure } from '@/domain/places';
+
+export type LocationResult = { status: 'granted'; coordinates: Coordinates } | { status: LocationFailure };
 
 export type LocationService = {
-  /** Resolves to whether the location permission is granted, without prompting. */
-  hasPermission: () => Promise<boolean>;
   /** Requests the permission where needed, then one position fix. */
   requestPosition: () => Promise<LocationResult>;
+  /** Reads one position fix and shows no dialog. A missing permission is `denied`, even when it is blocked. */
+  getPosition: () => Promise<LocationResult>;
 };
