@@ -15,7 +15,7 @@ const FRACTIONAL_WINDOWS = {
   sayahna: { period: 'daylight', part: 5, partCount: 5 },
   pradosha: { period: 'night', part: 1, partCount: 8 },
   nishitha: { period: 'night', part: 8, partCount: 15 },
-  night: { period: 'night', part: 1, partCount: 1 },
+  earlyNight: { period: 'night', part: 1, partCount: 2 },
 } as const;
 
 type FractionalWindow = keyof typeof FRACTIONAL_WINDOWS;

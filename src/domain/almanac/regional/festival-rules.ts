@@ -55,9 +55,9 @@ export const FESTIVAL_RULES = [
   { id: 'holikaDahan',       month: phalguna,   tithi: 15, window: 'pradosha',      tie: 'later',   shownIn: LUNAR, postponement: 'bhadra' },
   { id: 'holi',              month: phalguna,   tithi: 15, window: 'pradosha',      tie: 'later',   shownIn: NORTH, postponement: 'bhadra', shift: 'nextDay' },
 
-  { id: 'onam',              calendar: 'malayalam', sign: SIGNS.simha,      nakshatra: NAKSHATRAS.shravana, window: 'pratah',  tie: 'earlier', shownIn: SOUTH, postponement: 'fullWindow' },
-  { id: 'sriJayanti',        calendar: 'tamil',     sign: SIGNS.simha,      nakshatra: NAKSHATRAS.rohini,   window: 'sunrise', tie: 'earlier', shownIn: ['tamil'] },
-  { id: 'karthigaiDeepam',   calendar: 'tamil',     sign: SIGNS.vrishchika, nakshatra: NAKSHATRAS.krittika, window: 'night',   tie: 'earlier', shownIn: ['tamil'] },
+  { id: 'onam',              calendar: 'malayalam', sign: SIGNS.simha,      nakshatra: NAKSHATRAS.shravana, window: 'pratah',     tie: 'earlier', shownIn: SOUTH, postponement: 'fullWindow' },
+  { id: 'sriJayanti',        calendar: 'tamil',     sign: SIGNS.simha,      nakshatra: NAKSHATRAS.rohini,   window: 'sunrise',    tie: 'earlier', shownIn: ['tamil'] },
+  { id: 'karthigaiDeepam',   calendar: 'tamil',     sign: SIGNS.vrishchika, nakshatra: NAKSHATRAS.krittika, window: 'earlyNight', tie: 'earlier', shownIn: ['tamil'] },
 
   { id: 'makarSankranti',    sign: SIGNS.makara, sankrantiRule: 'tamil',       shownIn: [...NORTH, 'malayalam'] },
   { id: 'pongal',            sign: SIGNS.makara, sankrantiRule: 'tamil',       shownIn: ['tamil'] },
