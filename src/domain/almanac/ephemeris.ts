@@ -33,7 +33,7 @@ export const SKY_BODIES = ['sun', 'moon'] as const;
 export type SkyBody = (typeof SKY_BODIES)[number];
 
 /** `altitude` is that of the refracted upper limb, so it is 0 at rise and set. `azimuth` runs clockwise from north. */
-export type SkyPosition = { altitude: number; azimuth: number };
+export type SkyPosition = { altitude: number; azimuth: number; declination: number };
 
 export const J2000: Instant = Date.UTC(2000, 0, 1, 12);
 const DAYS_PER_YEAR = 365.25;
@@ -119,7 +119,7 @@ export function computeSkyPosition(body: SkyBody, instant: Instant, place: GeoLo
   const { ra, dec, dist } = EquatorFromVector(topocentric);
   const { altitude, azimuth } = Horizon(time, observer, ra, dec);
   const semidiameter = toDegrees(RADII_KM[body] / (dist * KM_PER_AU));
-  return { altitude: altitude + semidiameter + HORIZON_REFRACTION, azimuth };
+  return { altitude: altitude + semidiameter + HORIZON_REFRACTION, azimuth, declination: dec };
 }
 
 /** Returns the Sun's first upper transit after `instant`. */
