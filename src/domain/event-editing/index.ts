@@ -1,0 +1,2 @@
+export * from './rahu-kalam';
+export * from './schedule-edits';
