@@ -1,13 +1,14 @@
 import QuickLRU from 'quick-lru';
 
-const MAX_CACHE_SIZE = 500;
+const DEFAULT_MAX_SIZE = 500;
 
-/** Returns `compute` with a bounded cache of its results, keyed by `getKey`. */
+/** Returns `compute` with a cache of its `maxSize` most recently used results, keyed by `getKey`. */
 export function memoize<Parameters extends unknown[], Result>(
   compute: (...parameters: Parameters) => Result,
   getKey: (...parameters: NoInfer<Parameters>) => string | number,
+  maxSize = DEFAULT_MAX_SIZE,
 ): (...parameters: Parameters) => Result {
-  const cache = new QuickLRU<string | number, Result>({ maxSize: MAX_CACHE_SIZE });
+  const cache = new QuickLRU<string | number, Result>({ maxSize });
   return (...parameters) => {
     const key = getKey(...parameters);
     const result = cache.get(key) ?? compute(...parameters);

@@ -11,10 +11,10 @@ test('computes once for each key', () => {
 
 test('evicts the least recently used results', () => {
   const compute = jest.fn((value: number) => value);
-  const computeOnce = memoize(compute, (value) => value);
-  listIntegers(1, 5000).forEach((value) => computeOnce(value));
+  const computeOnce = memoize(compute, (value) => value, 2);
+  listIntegers(1, 10).forEach((value) => computeOnce(value));
 
   computeOnce(1);
 
-  expect(compute).toHaveBeenCalledTimes(5001);
+  expect(compute).toHaveBeenCalledTimes(11);
 });

@@ -1,4 +1,5 @@
 import { findFestivals } from '@/domain/almanac/regional';
+import { groupBy } from '@/domain/arrays';
 import { countDaysBetween, parseDate } from '@/domain/time';
 import published from '@tests/fixtures/festival-dates.json';
 
