@@ -7,6 +7,7 @@ import { createDeliveryQueue } from '@/feedback/queue';
 import { startDeliveryWorker } from '@/feedback/worker';
 import { type RunningServer, startHttpServer } from '@/http/listen';
 import { createLogger, type Logger } from '@/logger';
+import { scheduleCachePurge } from '@/maintenance';
 
 /** Applies migrations, starts the workers and listens. `stop` finishes the work in flight, then disconnects. */
 export async function startServer(config: Config, logger: Logger = createLogger()): Promise<RunningServer> {
@@ -16,6 +17,7 @@ export async function startServer(config: Config, logger: Logger = createLogger(
 
   await createDeliveryQueue(jobQueue);
   await startDeliveryWorker({ database, jobQueue }, config, logger);
+  await scheduleCachePurge(database, jobQueue);
 
   const app = createApp({ config, database, jobQueue, logger });
   const httpServer = await startHttpServer(app, config.PORT, config.HOST);

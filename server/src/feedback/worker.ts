@@ -11,7 +11,7 @@ import { composeMail } from './mail';
 import { DELIVERY_QUEUE, type DeliveryJob, type FeedbackContext } from './queue';
 import { type FeedbackMessage, feedbackMessages } from './tables';
 
-const SMTP_CONNECTION_COUNT = 3;
+const SMTP_CONNECTION_COUNT = 2;
 
 const WORK_OPTIONS = {
   localConcurrency: SMTP_CONNECTION_COUNT,

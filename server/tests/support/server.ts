@@ -7,7 +7,7 @@ import { createLogger } from '@/logger';
 import { startServer } from '@/server';
 import { createTemporaryDatabase } from '@dev/databases';
 
-const DEFAULT_ENVIRONMENT = {
+export const DEFAULT_ENVIRONMENT = {
   PORT: '0',
   SMTP_URL: 'smtp://smtp.invalid',
   FEEDBACK_FROM: 'Udaya <feedback@udaya.test>',
