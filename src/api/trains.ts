@@ -1,4 +1,4 @@
-import type { UseQueryOptions } from '@tanstack/react-query';
+import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 
 import { HOUR_MS } from '@/domain/time';
 
@@ -28,13 +28,17 @@ export function createTrainSearchQuery(client: BackendClient, q: string): Operat
   };
 }
 
+/** Makes no request while `query` is `null`. */
 export function createDirectTrainsQuery(
   client: BackendClient,
-  query: operations['listDirectTrains']['parameters']['query'],
+  query: operations['listDirectTrains']['parameters']['query'] | null,
 ): OperationQuery<'listDirectTrains'> {
   return {
-    queryKey: ['trains', 'between', query.from, query.to, query.date],
-    queryFn: ({ signal }) => client.GET('/trains/between', { params: { query }, signal }).then(getResponseData),
+    queryKey: ['trains', 'between', query],
+    queryFn:
+      query === null
+        ? skipToken
+        : ({ signal }) => client.GET('/trains/between', { params: { query }, signal }).then(getResponseData),
     staleTime: HOUR_MS,
   };
 }

@@ -1,7 +1,7 @@
-import { addDays, type IsoDate, type LocalTime } from '@/domain/time';
+import { addDays, type Interval, type IsoDate, type LocalTime, toInstant } from '@/domain/time';
 
 import type { Booking } from './booking';
-import type { Timetable } from './timetable';
+import { RAIL_TIME_ZONE, type Timetable } from './timetable';
 
 export type JourneyTimes = { departureTime: LocalTime; arrivalDate: IsoDate; arrivalTime: LocalTime };
 
@@ -16,5 +16,12 @@ export function findJourneyTimes({ from, to, journeyDate }: Booking, { stops }: 
     departureTime: departure.time,
     arrivalDate: addDays(journeyDate, arrival.dayOffset - departure.dayOffset),
     arrivalTime: arrival.time,
+  };
+}
+
+export function getJourneyInterval(journeyDate: IsoDate, times: JourneyTimes): Interval {
+  return {
+    start: toInstant(`${journeyDate}T${times.departureTime}`, RAIL_TIME_ZONE),
+    end: toInstant(`${times.arrivalDate}T${times.arrivalTime}`, RAIL_TIME_ZONE),
   };
 }

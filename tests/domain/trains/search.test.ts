@@ -1,8 +1,8 @@
-import { addRecentStationPair, addRecentTrain, listDistinctStations, toRailQuery } from '@/domain/trains';
+import { addRecentJourney, addRecentTrain, listDistinctStations, toRailQuery } from '@/domain/trains';
 import { EGMORE, MADURAI, PANDIAN } from '@tests/fixtures/trains';
 
-const OUTBOUND_PAIR = { from: EGMORE, to: MADURAI };
-const RETURN_PAIR = { from: MADURAI, to: EGMORE };
+const OUTBOUND_JOURNEY = { from: EGMORE, to: MADURAI, date: '2027-01-21' };
+const RETURN_JOURNEY = { from: MADURAI, to: EGMORE, date: '2027-01-24' };
 
 test.each([
   ['  Pandian   EXPRESS ', 'pandian express'],
@@ -12,18 +12,20 @@ test.each([
   expect(toRailQuery(text)).toBe(expectedQuery);
 });
 
-test('moves a repeated station pair to the front', () => {
-  const searches = addRecentStationPair({ stationPairs: [RETURN_PAIR, OUTBOUND_PAIR], trains: [] }, OUTBOUND_PAIR);
+test('replaces an earlier search between the same stations', () => {
+  const laterJourney = { ...OUTBOUND_JOURNEY, date: '2027-02-01' };
 
-  expect(searches.stationPairs).toEqual([OUTBOUND_PAIR, RETURN_PAIR]);
+  const searches = addRecentJourney({ journeys: [RETURN_JOURNEY, OUTBOUND_JOURNEY], trains: [] }, laterJourney);
+
+  expect(searches.journeys).toEqual([laterJourney, RETURN_JOURNEY]);
 });
 
 test('keeps the six newest trains', () => {
   const trains = Array.from({ length: 6 }, (_, index) => ({ number: `2000${index}`, name: 'Express' }));
 
-  expect(addRecentTrain({ stationPairs: [], trains }, PANDIAN).trains).toEqual([PANDIAN, ...trains.slice(0, 5)]);
+  expect(addRecentTrain({ journeys: [], trains }, PANDIAN).trains).toEqual([PANDIAN, ...trains.slice(0, 5)]);
 });
 
 test('lists each recent station once', () => {
-  expect(listDistinctStations([OUTBOUND_PAIR, RETURN_PAIR])).toEqual([EGMORE, MADURAI]);
+  expect(listDistinctStations([OUTBOUND_JOURNEY, RETURN_JOURNEY])).toEqual([EGMORE, MADURAI]);
 });
