@@ -1,0 +1,45 @@
+import { v4 as createUuid } from 'uuid';
+
+import { type FeedbackContent, type FeedbackMessage, getNextSequence } from '@/domain/feedback';
+import { toIsoString } from '@/domain/time';
+import { type Connectivity, subscribeToForeground } from '@/platform';
+
+import { createQueueFlusher, type FlusherDependencies, type QueueFlusher } from './queue-flusher';
+
+export type FeedbackQueue = Omit<QueueFlusher, 'cancelRetry'> & {
+  /** Resolves with the new message's id once it is stored as queued, without waiting for the first attempt. */
+  enqueueMessage: (content: FeedbackContent) => Promise<string>;
+  /** Flushes now, on reconnect and on return to the foreground. Returns the function that stops this. */
+  startAutomaticFlush: () => () => void;
+};
+
+export function createFeedbackQueue(dependencies: FlusherDependencies & { connectivity: Connectivity }): FeedbackQueue {
+  const { clock, connectivity, stores } = dependencies;
+  const { sendingIdStore, flushQueue, cancelRetry } = createQueueFlusher(dependencies);
+
+  function flushIfOnline(): void {
+    if (connectivity.isOnline()) void flushQueue();
+  }
+
+  async function enqueueMessage(content: FeedbackContent): Promise<string> {
+    const { records, saveRecords } = stores.feedbackMessages.getState();
+    const message: FeedbackMessage = {
+      ...content,
+      id: createUuid(),
+      state: 'queued',
+      sequence: getNextSequence(records),
+      createdAt: toIsoString(clock.getNow()),
+    };
+    await saveRecords([message]);
+    flushIfOnline();
+    return message.id;
+  }
+
+  function startAutomaticFlush(): () => void {
+    const cleanups = [connectivity.subscribe(flushIfOnline), subscribeToForeground(flushIfOnline), cancelRetry];
+    flushIfOnline();
+    return () => cleanups.forEach((runCleanup) => runCleanup());
+  }
+
+  return { sendingIdStore, flushQueue, enqueueMessage, startAutomaticFlush };
+}

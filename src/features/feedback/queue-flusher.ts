@@ -1,0 +1,96 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { BackendClient } from '@/api/backend-client';
+import { BackendError } from '@/api/backend-error';
+import { postFeedback } from '@/api/feedback';
+import {
+  type FeedbackMessage,
+  getBackoffMs,
+  getRemainingPauseMs,
+  listExcessSentIds,
+  listQueuedMessages,
+  MAX_RETRY_AFTER_MS,
+} from '@/domain/feedback';
+import { toIsoString } from '@/domain/time';
+import type { Clock } from '@/platform';
+import type { FeedbackStores } from '@/stores/feedback';
+
+export type FlusherDependencies = { client: BackendClient; clock: Clock; stores: FeedbackStores };
+
+export type QueueFlusher = {
+  /** The id of the message whose request is in flight, or `null`. */
+  sendingIdStore: StoreApi<string | null>;
+  /** Sends the queued messages oldest first, or joins the running flush. A failure schedules a retry. Never rejects. */
+  flushQueue: () => Promise<void>;
+  cancelRetry: () => void;
+};
+
+/** Returns the server's final verdict on `message`, and throws on a failure that a retry can fix. */
+async function postMessage(client: BackendClient, message: FeedbackMessage): Promise<'sent' | 'rejected'> {
+  try {
+    await postFeedback(client, message);
+    return 'sent';
+  } catch (error) {
+    if (error instanceof BackendError && error.kind === 'invalidInput') return 'rejected';
+    throw error;
+  }
+}
+
+export function createQueueFlusher({ client, clock, stores }: FlusherDependencies): QueueFlusher {
+  const { feedbackMessages, feedbackPause } = stores;
+  const { saveRecords, removeRecords } = feedbackMessages.getState();
+  const sendingIdStore = createStore<string | null>(() => null);
+  let runningFlush: Promise<void> | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function cancelRetry(): void {
+    clearTimeout(retryTimer);
+  }
+
+  function scheduleRetry(delayMs: number): void {
+    retryTimer = setTimeout(() => void flushQueue(), delayMs);
+  }
+
+  function findNextMessage(): FeedbackMessage | undefined {
+    return listQueuedMessages(feedbackMessages.getState().records)[0];
+  }
+
+  async function sendQueuedMessages(): Promise<void> {
+    for (let message = findNextMessage(); message; message = findNextMessage()) {
+      sendingIdStore.setState(message.id);
+      const state = await postMessage(client, message);
+      await saveRecords([{ ...message, state }]);
+      await removeRecords(listExcessSentIds(feedbackMessages.getState().records));
+      failureCount = 0;
+    }
+  }
+
+  async function handleFailure(error: unknown): Promise<void> {
+    const retryAfterMs = error instanceof BackendError ? Math.min(error.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS) : 0;
+    if (retryAfterMs > 0) {
+      const { updateValue } = feedbackPause.getState();
+      // After a failed write, the timer below still waits for `retryAfterMs`.
+      await updateValue(() => toIsoString(clock.getNow() + retryAfterMs)).catch(() => undefined);
+    }
+    failureCount += 1;
+    scheduleRetry(Math.max(retryAfterMs, getBackoffMs(failureCount)));
+  }
+
+  async function runFlush(): Promise<void> {
+    cancelRetry();
+    const pauseMs = getRemainingPauseMs(feedbackPause.getState().value, clock.getNow());
+    if (pauseMs > 0) scheduleRetry(pauseMs);
+    else await sendQueuedMessages().catch(handleFailure);
+  }
+
+  function flushQueue(): Promise<void> {
+    runningFlush ??= runFlush().finally(() => {
+      runningFlush = null;
+      sendingIdStore.setState(null);
+    });
+    return runningFlush;
+  }
+
+  return { sendingIdStore, flushQueue, cancelRetry };
+}
