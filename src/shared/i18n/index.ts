@@ -1,0 +1,3 @@
+export * from './create-i18n';
+export * from './hooks';
+export * from './zone-formatters';
