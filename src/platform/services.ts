@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { ThemePreference } from '@/domain/settings';
 import type { Instant, LocalTime } from '@/domain/time';
 
 import type { GoogleAuth } from './google-auth';
@@ -32,6 +33,8 @@ export type DeviceSettings = {
   getLanguageCodes: () => string[];
   getCountryCode: () => string;
   uses24HourClock: () => boolean;
+  /** Sets the theme of what the system draws for the app: pickers, the keyboard and the navigation bar. */
+  setNativeTheme: (preference: ThemePreference) => void;
   openSystemSettings: () => Promise<void>;
 };
 
@@ -43,8 +46,9 @@ export type ShareSheet = {
 export type TimePickerProps = {
   title: string;
   initialTime: LocalTime;
-  onConfirm: (time: LocalTime) => void;
-  onCancel: () => void;
+  onApply: (time: LocalTime) => void;
+  /** Called on cancellation and after `onApply`. The owner then unmounts the picker. */
+  onClose: () => void;
 };
 
 /** Everything that differs between a phone, the browser preview and a test. */

@@ -1,4 +1,4 @@
-import { addDays, buildDate, getWeekday, type IsoDate, parseDate } from './dates';
+import { addDays, buildDate, clampDate, getWeekday, type IsoDate, parseDate } from './dates';
 
 export const WEEK_STARTS = ['sun', 'mon'] as const;
 export type WeekStart = (typeof WEEK_STARTS)[number];
@@ -41,4 +41,10 @@ export function listWeekdays(weekStart: WeekStart): number[] {
 export function getGridStart(date: IsoDate, weekStart: WeekStart): IsoDate {
   const monthStart = getMonthStart(date);
   return addDays(monthStart, -listWeekdays(weekStart).indexOf(getWeekday(monthStart)));
+}
+
+/** Returns the same day of the month as `date` in the month of `targetMonth`, or that month's last day. */
+export function moveToMonth(date: IsoDate, targetMonth: IsoDate): IsoDate {
+  const monthStart = getMonthStart(targetMonth);
+  return clampDate(addDays(monthStart, parseDate(date).day - 1), monthStart, getMonthEnd(targetMonth));
 }

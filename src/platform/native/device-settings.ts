@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { getCountry, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
 
 import type { DeviceSettings } from '@/platform';
@@ -8,5 +8,6 @@ export const nativeDeviceSettings: DeviceSettings = {
   getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
   getCountryCode: getCountry,
   uses24HourClock,
+  setNativeTheme: (preference) => Appearance.setColorScheme(preference === 'system' ? 'auto' : preference),
   openSystemSettings: () => Linking.openSettings(),
 };
