@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -6,20 +8,24 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-/** The other directories of src/ that each directory may import. */
-const ALLOWED_DIRECTORIES = {
+const FEATURE_NAMES = readdirSync(new URL('src/features', import.meta.url));
+const FEATURE_INDEX = 'features/[^/]+$';
+const FEATURE_DEPENDENCIES = ['domain', 'platform', 'assets', 'api', 'stores', 'shared', FEATURE_INDEX];
+
+/** The paths under src/, as regular expressions, that each directory may import besides its own. */
+const ALLOWED_IMPORTS = {
   domain: [],
   platform: ['domain'],
   api: ['domain'],
   stores: ['domain', 'platform'],
   shared: ['domain', 'platform', 'assets'],
-  features: ['domain', 'platform', 'assets', 'api', 'stores', 'shared'],
+  app: FEATURE_DEPENDENCIES,
+  ...Object.fromEntries(FEATURE_NAMES.map((name) => [`features/${name}`, FEATURE_DEPENDENCIES])),
 };
 
 const SOURCE_RESTRICTIONS = [
   { regex: '^\\.\\./', message: 'Import from another directory with the @/ prefix.' },
   { regex: '^@(dev|tests)/', message: 'src/ must not import dev/ or tests/.' },
-  { regex: '^@/features/[^/]+/', message: 'Import another feature through its index.ts.' },
 ];
 
 const DOMAIN_RESTRICTION = {
@@ -27,16 +33,12 @@ const DOMAIN_RESTRICTION = {
   message: 'src/domain is pure TypeScript and must not import UI or platform libraries.',
 };
 
-function createBoundaryConfig([directory, allowedDirectories]) {
-  const importable = [directory, ...allowedDirectories];
-  const patterns = [
-    ...SOURCE_RESTRICTIONS,
-    {
-      regex: `^@/(?!(${importable.join('|')})(/|$))`,
-      message: `src/${directory} may import ${importable.join(', ')}.`,
-    },
-    ...(directory === 'domain' ? [DOMAIN_RESTRICTION] : []),
-  ];
+function createBoundaryConfig([directory, allowedImports]) {
+  const boundary = {
+    regex: `^@/(?!(${[directory, ...allowedImports].join('|')})(/|$))`,
+    message: `This import crosses a boundary of src/${directory}. See docs/architecture.md.`,
+  };
+  const patterns = [...SOURCE_RESTRICTIONS, boundary, ...(directory === 'domain' ? [DOMAIN_RESTRICTION] : [])];
   return { files: [`src/${directory}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
@@ -71,5 +73,5 @@ export default defineConfig([
       'no-restricted-imports': ['error', { patterns: SOURCE_RESTRICTIONS }],
     },
   },
-  ...Object.entries(ALLOWED_DIRECTORIES).map(createBoundaryConfig),
+  ...Object.entries(ALLOWED_IMPORTS).map(createBoundaryConfig),
 ]);

@@ -1,0 +1,2 @@
+export * from './load-stores';
+export * from './stores-context';

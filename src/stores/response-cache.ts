@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import type { Services } from '@/platform';
+
+import { loadRecordStore, type RecordStore } from './persistence';
+
+const MAX_CACHED_RESPONSE_COUNT = 60;
+
+const cachedResponseSchema = z.object({
+  key: z.string(),
+  /** The response body. Its `fetchedAt` is the time of the server's upstream call. */
+  payload: z.looseObject({ fetchedAt: z.iso.datetime() }),
+  receivedAt: z.iso.datetime(),
+});
+
+type CachedResponse = z.infer<typeof cachedResponseSchema>;
+
+export type ResponseCacheStore = RecordStore<CachedResponse>;
+
+export function loadResponseCacheStore({ storage }: Pick<Services, 'storage'>): Promise<ResponseCacheStore> {
+  return loadRecordStore(storage, {
+    name: 'response-cache',
+    version: 1,
+    schema: cachedResponseSchema,
+    getId: (response) => response.key,
+  });
+}
+
+export function findCachedResponse(store: ResponseCacheStore, key: string): CachedResponse | undefined {
+  return store.getState().records.find((response) => response.key === key);
+}
+
+/** Stores `response` and evicts the oldest responses beyond MAX_CACHED_RESPONSE_COUNT. */
+export async function saveCachedResponse(store: ResponseCacheStore, response: CachedResponse): Promise<void> {
+  await store.getState().saveRecords([response]);
+  const { records, removeRecords } = store.getState();
+  const newestFirst = [...records].sort(
+    (first, second) => Date.parse(second.receivedAt) - Date.parse(first.receivedAt),
+  );
+  const evictedKeys = newestFirst.slice(MAX_CACHED_RESPONSE_COUNT).map(({ key }) => key);
+  if (evictedKeys.length > 0) await removeRecords(evictedKeys);
+}
