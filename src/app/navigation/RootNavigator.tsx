@@ -1,0 +1,60 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigatorScreenParams,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useCallback, useState } from 'react';
+
+import type { IsoDate } from '@/domain/time';
+import { eventScreens, ReminderScheduler } from '@/features/events';
+import { FirstLaunchSheet } from '@/features/places';
+import type { RouteParams } from '@/shared/navigation';
+import { ANIMATION_MS, useColors } from '@/shared/theme';
+
+import { TabNavigator } from './TabNavigator';
+
+type RootParams = Pick<RouteParams, 'EventEditor'> & {
+  Tabs: NavigatorScreenParams<{ calendar: NavigatorScreenParams<RouteParams> }> | undefined;
+};
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+export function RootNavigator(): ReactElement {
+  const { background } = useColors();
+  const navigationRef = useNavigationContainerRef<RootParams>();
+  const [isReady, setIsReady] = useState(false);
+
+  const openDay = useCallback(
+    (date: IsoDate) =>
+      navigationRef.navigate(
+        'Tabs',
+        { screen: 'calendar', params: { screen: 'Day', params: { date }, initial: false } },
+        { pop: true },
+      ),
+    [navigationRef],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {eventScreens.EventEditor && (
+          <Stack.Screen
+            name="EventEditor"
+            component={eventScreens.EventEditor}
+            options={{ animation: 'slide_from_bottom', animationDuration: ANIMATION_MS }}
+          />
+        )}
+      </Stack.Navigator>
+      {isReady && <ReminderScheduler onOpenDay={openDay} />}
+      <FirstLaunchSheet />
+    </NavigationContainer>
+  );
+}
