@@ -6,13 +6,19 @@ export type MemoryStorage = KeyValueStorage & {
   setFailure: (operation: 'read' | 'write' | null) => void;
 };
 
-export function createMemoryStorage(initialEntries: Record<string, string> = {}): MemoryStorage {
+/** Calls `onWrite` with all entries after each write. */
+export function createMemoryStorage(
+  initialEntries: Record<string, string> = {},
+  onWrite?: (entries: Map<string, string>) => void,
+): MemoryStorage {
   const entries = new Map(Object.entries(initialEntries));
   let failingOperation: 'read' | 'write' | null = null;
 
   function runOperation<Result>(operation: 'read' | 'write', run: () => Result): Promise<Result> {
     if (operation === failingOperation) return Promise.reject(new Error(`storage ${operation} failed`));
-    return Promise.resolve(run());
+    const result = run();
+    if (operation === 'write') onWrite?.(entries);
+    return Promise.resolve(result);
   }
 
   return {

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { App } from '@/app/App';
+
+import { suppressClicksAfterDrags } from './preview/drag-clicks';
+import { registerFonts } from './preview/fonts';
+import { Panel } from './preview/panel/Panel';
+import { Phone } from './preview/Phone';
+import { createPreviewStandIns } from './preview/preview-stand-ins';
+import { createDeviceFetch } from './stand-ins/fetch';
+import { FakeTimePicker } from './stand-ins/TimePicker';
+
+function renderInto(elementId: string, content: ReactElement): void {
+  const element = document.getElementById(elementId);
+  if (element === null) throw new Error(`index.html has no element with id ${elementId}`);
+  createRoot(element).render(content);
+}
+
+const standIns = createPreviewStandIns();
+window.standIns = standIns;
+window.fetch = createDeviceFetch(standIns, window.fetch);
+
+registerFonts();
+suppressClicksAfterDrags();
+
+renderInto(
+  'app',
+  <Phone standIns={standIns}>
+    <App services={{ ...standIns, TimePicker: FakeTimePicker }} />
+  </Phone>,
+);
+// A Playwright script controls the stand-ins itself.
+if (!window.launchOptions) renderInto('panel', <Panel standIns={standIns} />);

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { SAMPLE_SEEDS } from '@dev/sample-data';
+import { applySeeds } from '@dev/sample-data/seed';
+import type { StandIns } from '@dev/stand-ins';
+
+import { DeviceSection } from './DeviceSection';
+
+export function Panel({ standIns }: { standIns: StandIns }): ReactElement {
+  const sharedText = useStore(standIns.shareSheet.lastSharedText);
+
+  async function loadSampleData(): Promise<void> {
+    await applySeeds(standIns, SAMPLE_SEEDS);
+    location.reload();
+  }
+
+  function eraseData(): void {
+    localStorage.clear();
+    location.reload();
+  }
+
+  return (
+    <>
+      <DeviceSection standIns={standIns} />
+      <section>
+        <h2>Data</h2>
+        <div className="row">
+          <button onClick={() => void loadSampleData()}>Load sample data</button>
+          <button onClick={eraseData}>Fresh install</button>
+        </div>
+      </section>
+      {sharedText !== null && (
+        <section>
+          <h2>Share sheet</h2>
+          <pre>{sharedText}</pre>
+        </section>
+      )}
+    </>
+  );
+}

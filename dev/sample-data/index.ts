@@ -1,0 +1,8 @@
+import { CHENNAI, seedDefaultPlace } from './places';
+import { type Seed, seedSettings } from './seed';
+
+/** One family's data, for the preview's panel and the screenshots. */
+export const SAMPLE_SEEDS: readonly Seed[] = [
+  seedSettings({ isFirstLaunchComplete: true, holidayCountry: 'IN', holidaySubdivision: 'TN' }),
+  seedDefaultPlace(CHENNAI),
+];
