@@ -16,7 +16,10 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/tests'],
   resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   moduleNameMapper: {
+    '\\.svg$': '<rootDir>/tests/support/svg-mock.ts',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@tests/(.*)$': '<rootDir>/tests/$1',
   },

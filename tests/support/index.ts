@@ -1,0 +1,4 @@
+export * from './app-state';
+export * from './interactions';
+export * from './network';
+export * from './render-app';
