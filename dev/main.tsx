@@ -19,7 +19,7 @@ function renderInto(elementId: string, content: ReactElement): void {
 
 const standIns = createPreviewStandIns();
 window.standIns = standIns;
-window.fetch = createDeviceFetch(standIns, window.fetch);
+window.fetch = createDeviceFetch(standIns, window.fetch.bind(window));
 
 registerFonts();
 suppressClicksAfterDrags();

@@ -18,7 +18,9 @@ export function useCachedQuery<Data extends { fetchedAt: string }, Key extends Q
     initialDataUpdatedAt: 0,
   });
 
-  const { data, dataUpdatedAt } = query;
+  const { dataUpdatedAt } = query;
+  // Placeholder data belongs to another key.
+  const data = query.isPlaceholderData ? undefined : query.data;
   useEffect(() => {
     if (data === undefined || data === findCachedResponse(responseCache, key)?.payload) return;
     // The response is on screen whether or not it can be cached, so a failed write is not reported.

@@ -59,6 +59,7 @@ export const MonthPage = memo(function MonthPage({ month }: { month: IsoDate }):
           onOpenDay={() => openDay(date)}
         />
       )}
+      keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={AgendaDivider}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
