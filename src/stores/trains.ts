@@ -50,7 +50,7 @@ export async function loadTrainStores(services: TrainServices): Promise<TrainSto
       key: 'recent-train-searches',
       version: 1,
       schema: recentSearchesSchema,
-      defaultValue: { stationPairs: [], trains: [] },
+      defaultValue: { journeys: [], trains: [] },
     }),
     loadRecentPnrsStore(services),
   ]);

@@ -1,0 +1,81 @@
+import SwapIcon from '@material-symbols/svg-400/rounded/swap_vert.svg';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { addDays, type IsoDate } from '@/domain/time';
+import { type JourneySearch, type JourneySearchDraft, journeySearchSchema } from '@/domain/trains';
+import { useFormatters } from '@/shared/i18n';
+import { Button, Chip, CompactView, DateSheet, FieldError, IconButton, RowCard } from '@/shared/ui';
+
+import { JourneyField } from './JourneyField';
+import { StationField } from './StationField';
+
+type Props = {
+  draft: JourneySearchDraft;
+  today: IsoDate;
+  onChange: (draft: JourneySearchDraft) => void;
+  onSubmit: (search: JourneySearch) => void;
+};
+
+export function JourneyForm({ draft, today, onChange, onSubmit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatRelativeDate } = useFormatters();
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { from, to, date } = draft;
+  const search = journeySearchSchema.safeParse(draft).data;
+  const shortcutDate = date === today ? addDays(today, 1) : today;
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (search) onSubmit(search);
+  }
+
+  return (
+    <>
+      <RowCard>
+        <StationField
+          name="from"
+          station={from}
+          onChange={(station) => onChange({ ...draft, from: station })}
+          trailing={
+            <IconButton
+              icon={SwapIcon}
+              color="accent"
+              accessibilityLabel={t('trains.journey.swap')}
+              onPress={() => onChange({ from: to, to: from, date })}
+            />
+          }
+        />
+        <StationField name="to" station={to} onChange={(station) => onChange({ ...draft, to: station })} />
+        <JourneyField
+          label={t('trains.date')}
+          value={formatDate(date, 'weekday')}
+          onPress={() => setIsDateSheetOpen(true)}
+          trailing={
+            <CompactView>
+              <Chip
+                tone="raised"
+                label={formatRelativeDate(shortcutDate, today)}
+                onPress={() => onChange({ ...draft, date: shortcutDate })}
+              />
+            </CompactView>
+          }
+        />
+      </RowCard>
+      {isSubmitted && !search && (
+        <FieldError message={t(from && to ? 'trains.journey.sameStations' : 'trains.journey.missingStations')} />
+      )}
+      <Button label={t('trains.journey.submit')} onPress={submitForm} />
+      {isDateSheetOpen && (
+        <DateSheet
+          title={t('dates.chooseDate')}
+          date={date}
+          minDate={today}
+          onApply={(selectedDate) => onChange({ ...draft, date: selectedDate })}
+          onClose={() => setIsDateSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

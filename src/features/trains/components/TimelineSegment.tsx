@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/shared/theme';
+
+type Props = { hasMarker?: boolean; isOrigin?: boolean; isTerminus?: boolean };
+
+const MARKER_SIZE = 14;
+
+/** One row's part of the route line. It stretches to the height of the row. */
+export function TimelineSegment({ hasMarker, isOrigin, isTerminus }: Props): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.segment}>
+      <View style={[styles.line, isOrigin && styles.hiddenLine]} />
+      {hasMarker && <View style={[styles.marker, (isOrigin || isTerminus) && styles.filledMarker]} />}
+      <View style={[styles.line, isTerminus && styles.hiddenLine]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  segment: { width: MARKER_SIZE, marginRight: 14, alignSelf: 'stretch', alignItems: 'center' },
+  line: { flex: 1, width: 2, backgroundColor: colors.accent },
+  hiddenLine: { opacity: 0 },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderRadius: MARKER_SIZE / 2,
+    borderWidth: 3,
+    borderColor: colors.accent,
+  },
+  filledMarker: { backgroundColor: colors.accent },
+}));
