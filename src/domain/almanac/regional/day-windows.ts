@@ -21,7 +21,7 @@ const FRACTIONAL_WINDOWS = {
 type FractionalWindow = keyof typeof FRACTIONAL_WINDOWS;
 
 /** The part of a day that a tithi or star must overlap for a festival to fall on that date. */
-export type DayWindow = FractionalWindow | 'arunodaya' | 'sunrise' | 'moonrise';
+export type DayWindow = Exclude<FractionalWindow, 'sayahna'> | 'arunodaya' | 'sunrise' | 'moonrise';
 
 export const ARUNODAYA_MS = 4 * NAZHIKA_MS;
 

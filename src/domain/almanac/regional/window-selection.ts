@@ -1,3 +1,4 @@
+import { isSkippedDate } from '@/domain/almanac/civil-dates';
 import { computeElementIndex, type ElementSpan, findElementEnd } from '@/domain/almanac/elements';
 import type { GeoLocation } from '@/domain/places';
 import {
@@ -79,7 +80,7 @@ function listOverlappedDates(span: Interval, window: DayWindow, place: GeoLocati
   const lastDate = toLocalDate(span.end + ARUNODAYA_MS, place.timeZone);
   return listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1).filter((date) => {
     const interval = findDayWindow(window, date, place);
-    return interval !== null && getOverlapMs(span, interval) > 0;
+    return interval !== null && getOverlapMs(span, interval) > 0 && !isSkippedDate(date, place.timeZone);
   });
 }
 
