@@ -5,3 +5,4 @@ export * from './pull';
 export * from './push';
 export * from './remote-calendar';
 export type { SyncProgress, SyncRun } from './sync-run';
+export * from './text-difference';

@@ -1,7 +1,10 @@
 import type { FeatureScreens } from '@/shared/navigation';
-import type { FC } from 'react';
-import type { PropsWithChildren } from 'react';
 
-export const syncScreens: FeatureScreens = {};
-export const SyncProvider: FC<PropsWithChildren> = ({ children }) => children;
-export const SyncSettings: FC = () => null;
+import { SyncConflictScreen } from './screens/SyncConflictScreen';
+
+export { SyncBanner } from './components/SyncBanner';
+export { SyncProvider } from './components/SyncProvider';
+export { SyncSettings } from './components/SyncSettings';
+export { useAccountEmail } from './sync-context';
+
+export const syncScreens = { SyncConflict: SyncConflictScreen } satisfies FeatureScreens;
