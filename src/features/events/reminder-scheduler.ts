@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import type { EventQueries } from '@/domain/events';
 import { reconcileReminders, type Reminder } from '@/domain/reminders';
-import type { LocalNotification, Services } from '@/platform';
+import type { LocalNotification, NotificationPermission, Services } from '@/platform';
 
 export type ReminderSource = {
   events: Pick<EventQueries, 'listEvents'>;
@@ -21,6 +21,12 @@ export function createReminderScheduler({ notifier, clock }: Pick<Services, 'not
   // while the library still lists their ids.
   const signaturesById = new Map<string, string>();
 
+  /** Events that were restored from a backup can have reminders before the user was ever prompted. */
+  async function resolvePermission(): Promise<NotificationPermission> {
+    const permission = await notifier.getPermission();
+    return permission === 'undetermined' ? notifier.requestPermission() : permission;
+  }
+
   async function scheduleIfChanged(notification: LocalNotification, timeZone: string): Promise<void> {
     // On iOS the library stores `fireAt` as a wall-clock time, so a zone change invalidates every notification.
     const signature = JSON.stringify([notification, timeZone]);
@@ -30,14 +36,14 @@ export function createReminderScheduler({ notifier, clock }: Pick<Services, 'not
   }
 
   async function updateNotifications({ events, timeZone, buildNotification }: ReminderSource): Promise<void> {
-    const [permission, scheduledIds] = await Promise.all([notifier.getPermission(), notifier.listScheduledIds()]);
+    const scheduledIds = await notifier.listScheduledIds();
     for (const id of signaturesById.keys()) {
       if (!scheduledIds.includes(id)) signaturesById.delete(id);
     }
 
     const plan = reconcileReminders({ events: events.listEvents(), scheduledIds, now: clock.getNow(), timeZone });
     await Promise.all(plan.obsoleteIds.map((id) => notifier.cancelNotification(id)));
-    if (permission !== 'granted') return;
+    if (plan.upcomingReminders.length === 0 || (await resolvePermission()) !== 'granted') return;
     await Promise.all(
       plan.upcomingReminders.map((reminder) => scheduleIfChanged(buildNotification(reminder), timeZone)),
     );

@@ -1,0 +1,32 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '@/shared/navigation';
+import { Dialog } from '@/shared/ui';
+
+/** Asks before any navigation removes the screen: Cancel, Android back, the iOS swipe or a tapped notification. */
+export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  function resumeNavigation(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
+  if (blockedAction === null) return null;
+
+  return (
+    <Dialog
+      title={t('events.discard.title')}
+      actions={[
+        { label: t('events.discard.confirm'), variant: 'danger', onPress: () => resumeNavigation(blockedAction) },
+      ]}
+      cancelLabel={t('events.discard.cancel')}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}

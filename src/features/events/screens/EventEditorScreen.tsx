@@ -1,0 +1,51 @@
+import EventBusyIcon from '@material-symbols/svg-400/rounded/event_busy.svg';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createDefaultSchedule } from '@/domain/event-editing';
+import { type EventSchedule, getContent } from '@/domain/events';
+import { type Instant, roundToMinute } from '@/domain/time';
+import { EventEditor } from '@/features/events/components/EventEditor';
+import { useAccountEmail, useEvents } from '@/features/events/use-event-stores';
+import { useDeviceTimeZone, useNow } from '@/platform';
+import type { NewEventParams, ScreenProps } from '@/shared/navigation';
+import { BackHeader, EmptyView, Screen } from '@/shared/ui';
+
+export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEditor'>): ReactElement {
+  return 'eventId' in params ? <ExistingEventEditor eventId={params.eventId} /> : <NewEventEditor params={params} />;
+}
+
+function buildInitialSchedule(
+  { date, allDay, interval }: NewEventParams,
+  now: Instant,
+  timeZone: string,
+): EventSchedule {
+  if (interval) return { allDay: false, start: roundToMinute(interval.start), end: roundToMinute(interval.end) };
+  return allDay ? { allDay, start: date, end: date } : createDefaultSchedule(date, now, timeZone);
+}
+
+function NewEventEditor({ params }: { params: NewEventParams }): ReactElement {
+  const { title = '', notes = null, reminderMinutes = null } = params;
+  const schedule = buildInitialSchedule(params, useNow(), useDeviceTimeZone());
+  const syncEnabled = useAccountEmail() !== null;
+  return <EventEditor original={null} initialFields={{ title, notes, ...schedule, reminderMinutes, syncEnabled }} />;
+}
+
+function ExistingEventEditor({ eventId }: { eventId: string }): ReactElement {
+  const { t } = useTranslation();
+  const events = useEvents();
+  // A sync that changes or deletes the event must not replace what the user is typing.
+  const [original] = useState(() => events.findById(eventId));
+
+  if (original === null) {
+    return (
+      <Screen coversTabBar>
+        <BackHeader title={t('events.editor.editTitle')} />
+        <EmptyView icon={EventBusyIcon} title={t('events.editor.missing')} />
+      </Screen>
+    );
+  }
+
+  const { reminderMinutes, syncEnabled } = original;
+  return <EventEditor original={original} initialFields={{ ...getContent(original), reminderMinutes, syncEnabled }} />;
+}
