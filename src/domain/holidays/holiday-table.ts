@@ -56,12 +56,6 @@ const TABLE_LOADERS: Record<string, () => Promise<{ default: HolidayTable }>> = 
 };
 
 export const HOLIDAY_COUNTRY_CODES = Object.keys(TABLE_LOADERS);
-export const DEFAULT_HOLIDAY_COUNTRY = 'IN';
-
-/** Returns `deviceCountryCode` when it has a holiday table, and India otherwise. */
-export function selectHolidayCountry(deviceCountryCode: string): string {
-  return HOLIDAY_COUNTRY_CODES.includes(deviceCountryCode) ? deviceCountryCode : DEFAULT_HOLIDAY_COUNTRY;
-}
 
 /** Loads the table of `countryCode`, and adds the translations that its names lack. */
 export async function loadHolidayTable(countryCode: string): Promise<HolidayTable> {

@@ -1,11 +1,12 @@
 import { getItem } from '@/domain/arrays';
 import type { Language } from '@/domain/language';
-import { getStateName } from '@/domain/places';
 import { buildDate, type IsoDate } from '@/domain/time';
 
 import type { HolidayRecord, HolidayTable } from './holiday-table';
 
 export type Holiday = {
+  /** The English name, in every language. */
+  id: string;
   date: IsoDate;
   name: string;
   countryCode: string;
@@ -22,8 +23,6 @@ export type HolidayQuery = { year: number; subdivision: string | null; language:
 
 /** `fixedOnly` means that the holidays of lunar calendars are missing. */
 export type HolidayCoverage = 'full' | 'fixedOnly' | 'none';
-
-export type Subdivision = { code: string; name: string };
 
 /** Dates that version 0.111 of the source revised, keyed by country, English name and the date in the table. */
 const DATE_CORRECTIONS: Record<string, IsoDate> = {
@@ -51,6 +50,7 @@ function listRecordDates({ annual = [], dates = [] }: HolidayRecord, year: numbe
 function expandRecord(table: HolidayTable, record: HolidayRecord, { year, language }: HolidayQuery): Holiday[] {
   const names = getItem(table.names, record.nameIndex);
   return listRecordDates(record, year).map((date) => ({
+    id: names.en,
     date: DATE_CORRECTIONS[`${table.country}/${names.en}/${date}`] ?? date,
     name: names[language] ?? names.en,
     countryCode: table.country,
@@ -71,17 +71,11 @@ export function listHolidays(table: HolidayTable, query: HolidayQuery): Holiday[
         Date.parse(first.date) - Date.parse(second.date) || Number(first.isOptional) - Number(second.isOptional),
     );
   return holidays.filter(
-    (holiday) => holidays.find(({ date, name }) => date === holiday.date && name === holiday.name) === holiday,
+    (holiday) => holidays.find(({ date, id }) => date === holiday.date && id === holiday.id) === holiday,
   );
 }
 
 export function getHolidayCoverage(table: HolidayTable, year: number): HolidayCoverage {
   if (!containsYear(table.years, year)) return 'none';
   return containsYear(table.movableFeastYears, year) ? 'full' : 'fixedOnly';
-}
-
-export function listSubdivisions(table: HolidayTable, language: Language): Subdivision[] {
-  return Object.entries(table.subdivisions)
-    .map(([code, name]) => ({ code, name: getStateName(name, language) }))
-    .sort((first, second) => first.name.localeCompare(second.name));
 }

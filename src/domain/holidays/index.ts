@@ -1,2 +1,3 @@
 export * from './holiday-table';
 export * from './holidays';
+export * from './regions';

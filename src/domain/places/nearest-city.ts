@@ -8,25 +8,13 @@ import {
   KM_PER_LATITUDE_DEGREE,
   roundCoordinates,
 } from './coordinates';
+import { toCurrentZoneName } from './time-zones';
 
 /** A city counts as nearby when it is at most this much farther from a fix than the nearest city. */
 const NEARBY_MARGIN_KM = 100;
 
 /** About 1 km, so that the noise of a fix neither changes the place nor invalidates the almanac cache. */
 const FIX_DECIMAL_COUNT = 2;
-
-/** Superseded zone names that Android and iOS still report. The city table has the current ones. */
-const RENAMED_TIME_ZONES: Record<string, string> = {
-  'Africa/Asmera': 'Africa/Asmara',
-  'America/Buenos_Aires': 'America/Argentina/Buenos_Aires',
-  'America/Indianapolis': 'America/Indiana/Indianapolis',
-  'America/Louisville': 'America/Kentucky/Louisville',
-  'Asia/Calcutta': 'Asia/Kolkata',
-  'Asia/Katmandu': 'Asia/Kathmandu',
-  'Asia/Rangoon': 'Asia/Yangon',
-  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
-  'Europe/Kiev': 'Europe/Kyiv',
-};
 
 type Neighbor = { cityIndex: number; distanceKm: number };
 
@@ -58,7 +46,7 @@ export function findNearestCity(table: CityTable, coordinates: Coordinates): { c
 export function resolveLocationFix(table: CityTable, position: Coordinates, deviceTimeZone: string): City {
   const fix = roundCoordinates(position, FIX_DECIMAL_COUNT);
   const { city, distanceKm } = findNearestCity(table, fix);
-  const deviceZone = RENAMED_TIME_ZONES[deviceTimeZone] ?? deviceTimeZone;
+  const deviceZone = toCurrentZoneName(deviceTimeZone);
   const deviceZoneIndex = table.timeZones.indexOf(deviceZone);
   const deviceZoneCity = findNeighbor(table, fix, (index) => table.cities.timeZoneIndices[index] === deviceZoneIndex);
   const isDeviceZoneNearby = deviceZoneCity.distanceKm <= distanceKm + NEARBY_MARGIN_KM;

@@ -6,6 +6,9 @@ import { type Locality, localitySchema, type Place, placeSchema } from './place'
 const LOCATION_FAILURES = ['denied', 'blocked', 'timeout', 'unavailable'] as const;
 export type LocationFailure = (typeof LOCATION_FAILURES)[number];
 
+/** The result of a position request: the named fix, or why there is none. */
+export type LocationOutcome = Locality | LocationFailure;
+
 export const placeSelectionSchema = z.object({
   /** At most one is the default. Without a default, the almanac follows the device's location. */
   savedPlaces: z.array(placeSchema),
@@ -27,7 +30,7 @@ export function getActivePlace(selection: PlaceSelection): Locality | null {
   return getDefaultPlace(selection) ?? selection.lastFix;
 }
 
-/** Returns whether the user asked for the device's location, successfully or not, and has no default place. */
+/** Returns whether there is no default place, and the device's location is in use or waits for a failure to end. */
 export function isFollowingDevice(selection: PlaceSelection): boolean {
   return getDefaultPlace(selection) === null && (selection.lastFix !== null || selection.locationFailure !== null);
 }
@@ -37,7 +40,7 @@ export function isAtCurrentLocation(selection: PlaceSelection): boolean {
   return isFollowingDevice(selection) && selection.locationFailure === null;
 }
 
-export function clearDefaultPlace(selection: PlaceSelection): PlaceSelection {
+function clearDefaultPlace(selection: PlaceSelection): PlaceSelection {
   return { ...selection, savedPlaces: selection.savedPlaces.map((place) => ({ ...place, isDefault: false })) };
 }
 
@@ -58,12 +61,15 @@ export function removePlace(selection: PlaceSelection, placeId: string): PlaceSe
   return { ...selection, savedPlaces: selection.savedPlaces.filter(({ id }) => id !== placeId) };
 }
 
-/** Makes `fix` the active place. */
-export function recordFix(selection: PlaceSelection, fix: Locality): PlaceSelection {
-  return { ...clearDefaultPlace(selection), lastFix: fix, locationFailure: null };
+/** A fix becomes the active place. A failure leaves the active place as it is. */
+export function recordLocation(selection: PlaceSelection, outcome: LocationOutcome): PlaceSelection {
+  if (typeof outcome === 'string') return { ...selection, locationFailure: outcome };
+  return { ...clearDefaultPlace(selection), lastFix: outcome, locationFailure: null };
 }
 
-/** Leaves the active place as it is. */
-export function recordLocationFailure(selection: PlaceSelection, locationFailure: LocationFailure): PlaceSelection {
-  return { ...selection, locationFailure };
+/** Records a position read that the user did not ask for. It never replaces a default place or chooses a first one. */
+export function recordLocationRefresh(selection: PlaceSelection, outcome: LocationOutcome): PlaceSelection {
+  // A read without a dialog cannot tell a blocked permission from a denied one.
+  if (outcome === 'denied' && selection.locationFailure === 'blocked') return selection;
+  return outcome === 'denied' || isFollowingDevice(selection) ? recordLocation(selection, outcome) : selection;
 }

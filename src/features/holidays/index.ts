@@ -1,7 +1,3 @@
-import type { IsoDate } from '@/domain/time';
-import type { CalendarEntry } from '@/shared/ui';
-import type { FC } from 'react';
-
-export const useHolidayEntries: (firstDate: IsoDate, dayCount: number) => CalendarEntry[] = () => [];
-export const HolidayCoverageNote: FC<{ year: number }> = () => null;
-export const HolidaySettings: FC = () => null;
+export { HolidayCoverageNote } from './components/HolidayCoverageNote';
+export { HolidaySettings } from './components/HolidaySettings';
+export { useHolidayEntries } from './use-holiday-entries';

@@ -1,17 +1,14 @@
 import type { FeatureScreens } from '@/shared/navigation';
-import { useStore } from 'zustand';
-import { useStores } from '@/stores';
-import { getActivePlace, type NamedLocation } from '@/domain/places';
-import type { FC } from 'react';
 
-export const placeScreens: FeatureScreens = {};
-export const useActivePlace = (): NamedLocation | null =>
-  useStore(useStores().places, (state) => getActivePlace(state.value));
-export const usePlaceName = (place: NamedLocation): string => place.name;
-export const PlaceChip: FC = () => null;
-export const PlacePrompt: FC<{ size: 'compact' | 'full' }> = () => null;
-export const LocationBanner: FC = () => null;
-export const DefaultPlaceSettingRow: FC = () => null;
-export const FirstLaunchSheet: FC = () => null;
-export const CityPicker: FC<{ title: string; onSelect: (location: NamedLocation) => void; onClose: () => void }> = () =>
-  null;
+import { PlacesScreen } from './screens/PlacesScreen';
+
+export { CityPicker } from './components/CityPicker';
+export { DefaultPlaceSettingRow } from './components/DefaultPlaceSettingRow';
+export { FirstLaunchSheet } from './components/FirstLaunchSheet';
+export { LocationBanner } from './components/LocationBanner';
+export { PlaceChip } from './components/PlaceChip';
+export { PlacePrompt } from './components/PlacePrompt';
+export { useLocationRefresh } from './use-location';
+export { useActivePlace, usePlaceName } from './use-places';
+
+export const placeScreens = { Places: PlacesScreen } satisfies FeatureScreens;

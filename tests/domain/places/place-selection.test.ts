@@ -3,8 +3,8 @@ import {
   getActivePlace,
   isAtCurrentLocation,
   type Locality,
-  recordFix,
-  recordLocationFailure,
+  recordLocation,
+  recordLocationRefresh,
   removePlace,
   setDefaultPlace,
 } from '@/domain/places';
@@ -40,25 +40,40 @@ describe('place selection', () => {
   });
 
   test('does not return to an old fix when the default is removed', () => {
-    const selection = setDefaultPlace(recordFix(EMPTY_PLACE_SELECTION, FIX), buildLocality('Pune'));
+    const selection = setDefaultPlace(recordLocation(EMPTY_PLACE_SELECTION, FIX), buildLocality('Pune'));
     expect(getActivePlace(removePlace(selection, 'Pune'))).toBeNull();
   });
 
   test('replaces the default place with a fix', () => {
-    expect(getActivePlace(recordFix(buildSelection('Chennai'), FIX))).toEqual(FIX);
+    expect(getActivePlace(recordLocation(buildSelection('Chennai'), FIX))).toEqual(FIX);
   });
 
   test('keeps the default place when a position request fails', () => {
-    expect(getActivePlace(recordLocationFailure(buildSelection('Chennai'), 'denied'))?.name).toBe('Chennai');
+    expect(getActivePlace(recordLocation(buildSelection('Chennai'), 'denied'))?.name).toBe('Chennai');
   });
 
   test('keeps the last fix active, but not current, after the permission is revoked', () => {
-    const selection = recordLocationFailure(recordFix(EMPTY_PLACE_SELECTION, FIX), 'denied');
+    const selection = recordLocation(recordLocation(EMPTY_PLACE_SELECTION, FIX), 'denied');
     expect(getActivePlace(selection)).toEqual(FIX);
     expect(isAtCurrentLocation(selection)).toBe(false);
   });
 
   test('is at the current location again after a new fix', () => {
-    expect(isAtCurrentLocation(recordFix(recordLocationFailure(EMPTY_PLACE_SELECTION, 'timeout'), FIX))).toBe(true);
+    expect(isAtCurrentLocation(recordLocation(recordLocation(EMPTY_PLACE_SELECTION, 'timeout'), FIX))).toBe(true);
+  });
+});
+
+describe('recordLocationRefresh', () => {
+  test('does not choose a first place', () => {
+    expect(getActivePlace(recordLocationRefresh(EMPTY_PLACE_SELECTION, FIX))).toBeNull();
+  });
+
+  test('does not replace a default place', () => {
+    expect(getActivePlace(recordLocationRefresh(buildSelection('Chennai'), FIX))?.name).toBe('Chennai');
+  });
+
+  test('keeps a permission blocked', () => {
+    const selection = recordLocation(EMPTY_PLACE_SELECTION, 'blocked');
+    expect(recordLocationRefresh(selection, 'denied').locationFailure).toBe('blocked');
   });
 });
