@@ -23,10 +23,12 @@ const ALLOWED_IMPORTS = {
   ...Object.fromEntries(FEATURE_NAMES.map((name) => [`features/${name}`, FEATURE_DEPENDENCIES])),
 };
 
-const SOURCE_RESTRICTIONS = [
-  { regex: '^\\.\\./', message: 'Import from another directory with the @/ prefix.' },
-  { regex: '^@(dev|tests)/', message: 'src/ must not import dev/ or tests/.' },
-];
+const PARENT_RESTRICTION = { regex: '^\\.\\./', message: 'Import from another directory with the @/ prefix.' };
+
+const DEVELOPMENT_RESTRICTION = {
+  regex: '^(@|\\.\\./)(dev|e2e|server|tests)/',
+  message: 'src/ must not import dev/, e2e/, server/ or tests/.',
+};
 
 const DOMAIN_RESTRICTION = {
   regex: '^(@?react|@tanstack|@notifee|i18next|zustand)',
@@ -38,7 +40,12 @@ function createBoundaryConfig([directory, allowedImports]) {
     regex: `^@/(?!(${[directory, ...allowedImports].join('|')})(/|$))`,
     message: `This import crosses a boundary of src/${directory}. See docs/architecture.md.`,
   };
-  const patterns = [...SOURCE_RESTRICTIONS, boundary, ...(directory === 'domain' ? [DOMAIN_RESTRICTION] : [])];
+  const patterns = [
+    PARENT_RESTRICTION,
+    DEVELOPMENT_RESTRICTION,
+    boundary,
+    ...(directory === 'domain' ? [DOMAIN_RESTRICTION] : []),
+  ];
   return { files: [`src/${directory}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
@@ -70,7 +77,7 @@ export default defineConfig([
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': 'error',
-      'no-restricted-imports': ['error', { patterns: SOURCE_RESTRICTIONS }],
+      'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_RESTRICTION] }],
     },
   },
   ...Object.entries(ALLOWED_IMPORTS).map(createBoundaryConfig),

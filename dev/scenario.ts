@@ -12,6 +12,8 @@ export type Scenario = {
   /** An ISO 8601 instant. */
   now?: string;
   device?: Partial<DeviceValues>;
+  /** `false` is a build without Google client ids. */
+  isSyncConfigured?: boolean;
   /** Leaves the storage empty, and ignores `place`, `settings` and `seeds`. */
   isFreshInstall?: boolean;
   place?: Locality | null;
@@ -25,6 +27,7 @@ export async function prepareScenario(scenario: Scenario): Promise<StandIns> {
     clock: createFakeClock(Date.parse(now)),
     device: createFakeDeviceSettings(device),
   });
+  if (scenario.isSyncConfigured === false) standIns.googleAuth = null;
   if (isFreshInstall) return standIns;
 
   const placeSeeds = place === null ? [] : [seedDefaultPlace(place)];

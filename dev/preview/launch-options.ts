@@ -5,7 +5,7 @@ import type { DeviceValues } from '@dev/stand-ins/device-settings';
 export const APP_STORAGE_KEY = 'udaya-storage';
 
 /** Set by a Playwright script before the page loads. The clock then stands still at `now`. */
-export type LaunchOptions = { now: number; device: DeviceValues; fontScale: number };
+export type LaunchOptions = { now: number; device: DeviceValues; fontScale: number; isSyncConfigured: boolean };
 
 declare global {
   interface Window {

@@ -40,5 +40,6 @@ export function createPreviewStandIns(): StandIns {
     device: createFakeDeviceSettings(launchOptions?.device ?? readBrowserSettings()),
     google: createFakeGoogle(createStore(persist(() => EMPTY_GOOGLE_STATE, { name: 'udaya-google' }))),
     backendUrl: `${location.origin}/api`,
+    ...(launchOptions?.isSyncConfigured === false && { googleAuth: null }),
   });
 }

@@ -27,8 +27,13 @@ export type PreviewApp = {
 };
 
 export async function launchPreview(page: Page, scenario: Scenario = {}, fontScale = 1): Promise<PreviewApp> {
-  const { storage, clock, device } = await prepareScenario(scenario);
-  const launchOptions: LaunchOptions = { now: clock.getNow(), device: device.values, fontScale };
+  const { storage, clock, device, googleAuth } = await prepareScenario(scenario);
+  const launchOptions: LaunchOptions = {
+    now: clock.getNow(),
+    device: device.values,
+    fontScale,
+    isSyncConfigured: googleAuth !== null,
+  };
   const storedText = JSON.stringify(Object.fromEntries(storage.entries));
 
   await page.addInitScript(

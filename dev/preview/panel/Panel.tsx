@@ -6,6 +6,7 @@ import { applySeeds } from '@dev/sample-data/seed';
 import type { StandIns } from '@dev/stand-ins';
 
 import { DeviceSection } from './DeviceSection';
+import { GoogleSection } from './GoogleSection';
 
 export function Panel({ standIns }: { standIns: StandIns }): ReactElement {
   const sharedText = useStore(standIns.shareSheet.lastSharedText);
@@ -30,6 +31,7 @@ export function Panel({ standIns }: { standIns: StandIns }): ReactElement {
           <button onClick={eraseData}>Fresh install</button>
         </div>
       </section>
+      <GoogleSection standIns={standIns} />
       {sharedText !== null && (
         <section>
           <h2>Share sheet</h2>

@@ -36,6 +36,11 @@ const LOCALE_LOADERS: Record<Language, () => Promise<{ default: Locale }>> = {
 export async function createI18n(initialLanguage: Language): Promise<I18n> {
   const i18n = createInstance().use(resourcesToBackend((language: Language) => LOCALE_LOADERS[language]()));
   // React Native renders text, not HTML, so interpolated values need no escaping.
-  await i18n.init({ lng: initialLanguage, fallbackLng: false, interpolation: { escapeValue: false } });
+  await i18n.init({
+    lng: initialLanguage,
+    fallbackLng: false,
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
   return i18n;
 }

@@ -8,6 +8,7 @@ import { TodaySummary } from '@/features/almanac';
 import { useCalendarEntries } from '@/features/calendar/use-calendar-entries';
 import { HolidayCoverageNote } from '@/features/holidays';
 import { PlacePrompt, useActivePlace } from '@/features/places';
+import { SyncBanner } from '@/features/sync';
 import { useToday } from '@/platform';
 import { useAppNavigation } from '@/shared/navigation';
 import { CARD_GAP, PAGE_MARGIN } from '@/shared/theme';
@@ -66,6 +67,7 @@ export const MonthPage = memo(function MonthPage({ month }: { month: IsoDate }):
         <>
           <MonthGrid month={month} hasRowLines renderCell={renderCell} />
           <View style={styles.cards}>
+            <SyncBanner />
             {place ? <TodaySummary /> : <PlacePrompt size="compact" />}
             <HolidayCoverageNote year={parseDate(month).year} />
           </View>
