@@ -1,4 +1,4 @@
-import QuickLRU from 'quick-lru';
+import { memoize } from '@/domain/memoize';
 
 import { normalizeAngle, normalizeSignedAngle } from './angles';
 
@@ -9,7 +9,6 @@ type PositionFunction = (daysSinceJ2000: number) => EclipticPosition;
 
 /** The rows that an interpolation reads, relative to its whole day. Six rows place the Moon within 0.5″. */
 const ROW_OFFSETS = [-2, -1, 0, 1, 2, 3];
-const MAX_ROW_COUNT = 512;
 
 function computeLagrangeWeight(rowOffset: number, dayFraction: number): number {
   let weight = 1;
@@ -24,16 +23,7 @@ function computeLagrangeWeight(rowOffset: number, dayFraction: number): number {
  * them. The searches and curves of one date need hundreds of positions, and all of them share a few rows.
  */
 export function tabulatePositions(computePosition: PositionFunction): PositionFunction {
-  const rows = new QuickLRU<number, EclipticPosition>({ maxSize: MAX_ROW_COUNT });
-
-  function getRow(day: number): EclipticPosition {
-    let row = rows.get(day);
-    if (row === undefined) {
-      row = computePosition(day);
-      rows.set(day, row);
-    }
-    return row;
-  }
+  const getRow = memoize(computePosition, (day) => day);
 
   return (daysSinceJ2000) => {
     const day = Math.floor(daysSinceJ2000);

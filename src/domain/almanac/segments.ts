@@ -1,7 +1,7 @@
 import { getItem, listIntegers } from '@/domain/arrays';
 import type { Interval } from '@/domain/time';
 
-export const KALAMS = ['rahuKalam', 'yamagandam', 'gulika'] as const;
+const KALAMS = ['rahuKalam', 'yamagandam', 'gulika'] as const;
 export type Kalam = (typeof KALAMS)[number];
 
 const CHOGHADIYA_CYCLE = ['udveg', 'char', 'labh', 'amrit', 'kaal', 'shubh', 'rog'] as const;
@@ -62,6 +62,10 @@ export function listDaySegments(daylight: Interval, weekday: number): DaySegment
       choghadiya: getItem(CHOGHADIYA_CYCLE, (cycleOffset + index - 1) % CHOGHADIYA_CYCLE.length),
     };
   });
+}
+
+export function getRahuKalam(segments: readonly DaySegment[]): DaySegment | null {
+  return segments.find((segment) => segment.kalam === 'rahuKalam') ?? null;
 }
 
 /** Returns the quality of the segment's choghadiya, which Rahu Kalam overrides. */

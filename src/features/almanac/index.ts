@@ -1,8 +1,9 @@
 import type { FeatureScreens } from '@/shared/navigation';
-import type { IsoDate } from '@/domain/time';
-import type { FC } from 'react';
 
-export const almanacScreens: FeatureScreens = {};
-export const DayHeading: FC<{ date: IsoDate }> = () => null;
-export const DayAlmanac: FC<{ date: IsoDate }> = () => null;
-export const TodaySummary: FC = () => null;
+import { AlmanacScreen } from './screens/AlmanacScreen';
+
+export { DayAlmanac } from './components/DayAlmanac';
+export { DayHeading } from './components/DayHeading';
+export { TodaySummary } from './components/TodaySummary';
+
+export const almanacScreens = { Almanac: AlmanacScreen } satisfies FeatureScreens;
