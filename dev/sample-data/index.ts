@@ -1,3 +1,4 @@
+import { seedSampleEvents } from './events';
 import { CHENNAI, seedDefaultPlace } from './places';
 import { type Seed, seedSettings } from './seed';
 
@@ -5,4 +6,5 @@ import { type Seed, seedSettings } from './seed';
 export const SAMPLE_SEEDS: readonly Seed[] = [
   seedSettings({ isFirstLaunchComplete: true, holidayCountry: 'IN', holidaySubdivision: 'TN' }),
   seedDefaultPlace(CHENNAI),
+  seedSampleEvents,
 ];

@@ -7,6 +7,7 @@ import type { StandIns } from '@dev/stand-ins';
 
 import { DeviceSection } from './DeviceSection';
 import { GoogleSection } from './GoogleSection';
+import { NotificationsSection } from './NotificationsSection';
 
 export function Panel({ standIns }: { standIns: StandIns }): ReactElement {
   const sharedText = useStore(standIns.shareSheet.lastSharedText);
@@ -31,6 +32,7 @@ export function Panel({ standIns }: { standIns: StandIns }): ReactElement {
           <button onClick={eraseData}>Fresh install</button>
         </div>
       </section>
+      <NotificationsSection standIns={standIns} />
       <GoogleSection standIns={standIns} />
       {sharedText !== null && (
         <section>

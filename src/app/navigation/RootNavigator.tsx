@@ -9,7 +9,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 
 import type { IsoDate } from '@/domain/time';
 import { eventScreens, ReminderScheduler } from '@/features/events';
-import { FirstLaunchSheet } from '@/features/places';
+import { FirstLaunchSheet, useLocationRefresh } from '@/features/places';
 import type { RouteParams } from '@/shared/navigation';
 import { ANIMATION_MS, useColors } from '@/shared/theme';
 
@@ -25,6 +25,7 @@ export function RootNavigator(): ReactElement {
   const { background } = useColors();
   const navigationRef = useNavigationContainerRef<RootParams>();
   const [isReady, setIsReady] = useState(false);
+  useLocationRefresh();
 
   const openDay = useCallback(
     (date: IsoDate) =>

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 
 import { createThemedStyles, RADIUS } from '@/shared/theme';
 
@@ -19,6 +19,8 @@ type Props = {
 export function Dialog({ title, message, actions, cancelLabel, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onCancel}>

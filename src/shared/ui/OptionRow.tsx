@@ -1,4 +1,5 @@
 import CheckCircleIcon from '@material-symbols/svg-400/rounded/check_circle-fill.svg';
+import CircleIcon from '@material-symbols/svg-400/rounded/circle.svg';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -45,7 +46,11 @@ export function OptionRow({ label, description, selectedDetail, language, isSele
           {selectedDetail}
         </Text>
       )}
-      <View style={styles.mark}>{isSelected && <Icon source={CheckCircleIcon} size={20} color="accent" />}</View>
+      <Icon
+        source={isSelected ? CheckCircleIcon : CircleIcon}
+        size={22}
+        color={isSelected ? 'accent' : 'borderStrong'}
+      />
     </Touchable>
   );
 }
@@ -54,5 +59,4 @@ const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1 },
   detail: { maxWidth: '45%' },
-  mark: { width: 20 },
 });

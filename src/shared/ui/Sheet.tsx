@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -31,7 +31,10 @@ export function Sheet({ title, onClose, onApply, actionLabel, isApplyDisabled, c
   const scrimStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: `${(1 - openFraction.get()) * 100}%` }] }));
 
-  useEffect(() => openFraction.set(withTiming(1, { duration: ANIMATION_MS })), [openFraction]);
+  useEffect(() => {
+    Keyboard.dismiss();
+    openFraction.set(withTiming(1, { duration: ANIMATION_MS }));
+  }, [openFraction]);
 
   function slideOut(onHidden: () => void): void {
     openFraction.set(
