@@ -2,8 +2,9 @@ import { findAlmanacDayStart } from '@/domain/almanac';
 import { NAZHIKA_MS } from '@/domain/almanac/regional';
 import type { GeoLocation } from '@/domain/places';
 import type { CalendarTradition } from '@/domain/settings';
-import { addDays, getCivilDay, type Interval, type IsoDate, MAX_DATE, toLocalDate } from '@/domain/time';
+import { addDays, getCivilDay, HOUR_MS, type Interval, type IsoDate, MAX_DATE, toLocalDate } from '@/domain/time';
 
+import type { Birth } from './profile';
 import { findUpcomingSpan } from './spans';
 
 export const STAR_DATE_RULES = ['sunrise', 'kerala', 'tamil'] as const;
@@ -11,6 +12,9 @@ export type StarDateRule = (typeof STAR_DATE_RULES)[number];
 
 /** Where a star is observed, and the tradition that selects the rule. */
 export type Celebration = { place: GeoLocation; tradition: CalendarTradition };
+
+const MONTHLY_DATE_COUNT = 3;
+const MAX_STAR_DURATION_MS = 28 * HOUR_MS;
 
 const TRADITION_RULES: Record<CalendarTradition, StarDateRule> = {
   amanta: 'sunrise',
@@ -37,20 +41,16 @@ export function findStarDates(occurrence: Interval, place: GeoLocation): Record<
   return { sunrise: selectDate(0), kerala: selectDate(6 * NAZHIKA_MS), tamil: selectDate(12 * NAZHIKA_MS) };
 }
 
-/** Returns the star's first `count` dates from `firstDate` on, or fewer where the supported range ends. */
-export function listMonthlyStarDates(
-  nakshatraIndex: number,
-  firstDate: IsoDate,
-  count: number,
-  { place, tradition }: Celebration,
-): IsoDate[] {
+/** Returns the birth star's next three dates from `today` on, or fewer where the supported range ends. */
+export function listMonthlyStarDates(birth: Birth, today: IsoDate, { place, tradition }: Celebration): IsoDate[] {
   const dates: IsoDate[] = [];
-  let searchStart = getCivilDay(firstDate, place.timeZone).start;
-  while (dates.length < count) {
-    const occurrence = findUpcomingSpan('nakshatra', nakshatraIndex, searchStart);
+  const birthOccurrenceBound = getCivilDay(birth.birthDate, birth.place.timeZone).end + MAX_STAR_DURATION_MS;
+  let searchStart = Math.max(getCivilDay(today, place.timeZone).start, birthOccurrenceBound);
+  while (dates.length < MONTHLY_DATE_COUNT) {
+    const occurrence = findUpcomingSpan('nakshatra', birth.nakshatraIndex, searchStart);
     const date = findStarDates(occurrence, place)[getStarDateRule(tradition)];
     if (date > MAX_DATE) break;
-    if (date >= firstDate) dates.push(date);
+    if (date >= today) dates.push(date);
     searchStart = occurrence.end;
   }
   return dates;

@@ -4,7 +4,7 @@ import type { NamedLocation } from '@/domain/places';
 import { getCivilDay, type Interval, type IsoDate } from '@/domain/time';
 
 import type { UntimedBirth } from './profile';
-import { listClippedSpans } from './spans';
+import { findUpcomingSpan, listClippedSpans } from './spans';
 
 /** A nakshatra and the part of a date that it covers, with the one or two moon signs of that part. */
 export type StarCandidate = ElementSpan & { moonSignSpans: ElementSpan[] };
@@ -21,6 +21,8 @@ export type StarSelection = {
 export type UntimedBirthDetails = {
   /** The birth times that agree with the selection. */
   birthInterval: Interval;
+  coversWholeDay: boolean;
+  nakshatraInterval: Interval;
   moonSignSpans: ElementSpan[];
   sunSignSpans: ElementSpan[];
   tithiSpans: ElementSpan[];
@@ -46,8 +48,11 @@ export function computeUntimedBirthDetails(selection: StarSelection): UntimedBir
   }
   const selectedSignSpan = candidate.moonSignSpans.find(({ index }) => index === moonSignIndex);
   const birthInterval = selectedSignSpan ?? candidate;
+  const civilDay = getCivilDay(birthDate, place.timeZone);
   return {
     birthInterval,
+    coversWholeDay: birthInterval.start === civilDay.start && birthInterval.end === civilDay.end,
+    nakshatraInterval: findUpcomingSpan('nakshatra', nakshatraIndex, civilDay.start),
     moonSignSpans: selectedSignSpan ? [selectedSignSpan] : candidate.moonSignSpans,
     sunSignSpans: listClippedSpans('sunSign', birthInterval),
     tithiSpans: listClippedSpans('tithi', birthInterval),

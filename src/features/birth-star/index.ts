@@ -1,10 +1,15 @@
 import type { FeatureScreens } from '@/shared/navigation';
-import type { IsoDate } from '@/domain/time';
-import type { CalendarEntry } from '@/shared/ui';
-import type { NamedLocation } from '@/domain/places';
-import type { FC } from 'react';
 
-export const birthStarScreens: FeatureScreens = {};
-export const useStarBirthdayEntries: (firstDate: IsoDate, dayCount: number) => CalendarEntry[] = () => [];
-export const BirthStarChip: FC = () => null;
-export const FamilySection: FC<{ date: IsoDate; place: NamedLocation }> = () => null;
+import { BirthStarFormScreen } from './screens/BirthStarFormScreen';
+import { BirthStarProfilesScreen } from './screens/BirthStarProfilesScreen';
+import { BirthStarResultScreen } from './screens/BirthStarResultScreen';
+
+export { BirthStarChip } from './components/BirthStarChip';
+export { FamilySection } from './components/FamilySection';
+export { useStarBirthdayEntries } from './use-star-birthday-entries';
+
+export const birthStarScreens = {
+  BirthStarForm: BirthStarFormScreen,
+  BirthStarProfiles: BirthStarProfilesScreen,
+  BirthStarResult: BirthStarResultScreen,
+} satisfies FeatureScreens;

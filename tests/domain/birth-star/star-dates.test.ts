@@ -1,10 +1,9 @@
 import { findAlmanacDayStart } from '@/domain/almanac';
 import { findStarDates, getStarDateRule, listMonthlyStarDates } from '@/domain/birth-star';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { BIRTH_PLACES } from '@tests/support/birth-star';
+import { BIRTH_PLACES, buildTimedBirth } from '@tests/support/birth-star';
 
 const { chennai } = BIRTH_PLACES;
-const ROHINI = 4;
 
 test.each([
   ['tamil', 'tamil'],
@@ -42,32 +41,31 @@ describe('findStarDates', () => {
 });
 
 describe('listMonthlyStarDates', () => {
-  const celebration = { place: chennai, tradition: 'amanta' };
+  function listRohiniDates(today, tradition = 'amanta') {
+    return listMonthlyStarDates(buildTimedBirth('1990-08-15T05:30'), today, { place: chennai, tradition });
+  }
 
-  test('lists the next dates of the star', () => {
-    expect(listMonthlyStarDates(ROHINI, '2027-01-14', 3, celebration)).toEqual([
-      '2027-01-19',
-      '2027-02-15',
-      '2027-03-15',
-    ]);
+  test('lists the next three dates of the star', () => {
+    expect(listRohiniDates('2027-01-14')).toEqual(['2027-01-19', '2027-02-15', '2027-03-15']);
   });
 
   test("applies the tradition's rule", () => {
-    expect(listMonthlyStarDates(ROHINI, '2027-03-01', 1, { place: chennai, tradition: 'tamil' })).toEqual([
-      '2027-03-14',
-    ]);
+    expect(listRohiniDates('2027-01-14', 'tamil')).toEqual(['2027-01-19', '2027-02-15', '2027-03-14']);
   });
 
-  test('includes firstDate', () => {
-    expect(listMonthlyStarDates(ROHINI, '2027-01-19', 1, celebration)).toEqual(['2027-01-19']);
+  test('includes today', () => {
+    expect(listRohiniDates('2027-01-19')[0]).toBe('2027-01-19');
   });
 
   test('skips a star that is still running but was observed on the previous date', () => {
-    const [date] = listMonthlyStarDates(ROHINI, '2027-03-15', 1, { place: chennai, tradition: 'tamil' });
-    expect(date).toMatch(/^2027-04/);
+    expect(listRohiniDates('2027-03-15', 'tamil')[0]).toMatch(/^2027-04/);
+  });
+
+  test('skips the occurrence of the birth itself', () => {
+    expect(listRohiniDates('1990-08-15')[0]).toBe('1990-09-11');
   });
 
   test('stops at the end of the supported range', () => {
-    expect(listMonthlyStarDates(ROHINI, '2100-12-01', 3, celebration)).toHaveLength(1);
+    expect(listRohiniDates('2100-12-01')).toHaveLength(1);
   });
 });

@@ -1,0 +1,87 @@
+import PersonAddIcon from '@material-symbols/svg-400/rounded/person_add.svg';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type BirthStarProfile, listDayStars } from '@/domain/birth-star';
+import type { GeoLocation } from '@/domain/places';
+import type { IsoDate } from '@/domain/time';
+import { useProfiles } from '@/features/birth-star/use-profiles';
+import { useAppNavigation } from '@/shared/navigation';
+import { Button, IconCircle, ListRow, RowCard, Text } from '@/shared/ui';
+
+import { FamilyHelpButton } from './FamilyHelpButton';
+import { FamilyMemberCard } from './FamilyMemberCard';
+
+type Props = { date: IsoDate; place: GeoLocation };
+
+/** The section is inside a scroll view, which does not virtualize, so it mounts this many cards at a time. */
+const PAGE_SIZE = 8;
+
+/** How `date` suits each saved profile. */
+export function FamilySection({ date, place }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const profiles = useProfiles();
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">
+          {t('birthStar.family.title')}
+        </Text>
+        {profiles.length > 0 && <FamilyHelpButton />}
+      </View>
+      {profiles.length > 0 ? (
+        <FamilyMembers profiles={profiles} date={date} place={place} />
+      ) : (
+        <RowCard>
+          <ListRow
+            title={t('birthStar.profiles.add')}
+            subtitle={t('birthStar.profiles.emptyMessage')}
+            leading={<IconCircle icon={PersonAddIcon} tone="moon" />}
+            onPress={() => navigation.navigate('BirthStarForm')}
+          />
+        </RowCard>
+      )}
+    </>
+  );
+}
+
+function FamilyMembers({ profiles, date, place }: Props & { profiles: readonly BirthStarProfile[] }): ReactElement {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const dayStars = useMemo(() => listDayStars(date, place), [date, place]);
+
+  return (
+    <>
+      {profiles.slice(0, visibleCount).map((profile) => (
+        <FamilyMemberCard
+          key={profile.id}
+          profile={profile}
+          date={date}
+          timeZone={place.timeZone}
+          dayStars={dayStars}
+        />
+      ))}
+      {profiles.length > visibleCount && (
+        <Button
+          variant="text"
+          label={t('birthStar.family.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The help button's 44 px target overlaps the gaps around the heading.
+  header: {
+    minHeight: 44,
+    marginBottom: -12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,60 @@
+import ChevronRightIcon from '@material-symbols/svg-400/rounded/chevron_right.svg';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { BirthStarProfile } from '@/domain/birth-star';
+import { useBirthFormatters } from '@/features/birth-star/use-birth-formatters';
+import { useAppNavigation } from '@/shared/navigation';
+import { Card, Icon, Text, Touchable } from '@/shared/ui';
+
+import { HeroCard } from './HeroCard';
+import { StarRing } from './StarRing';
+
+type Props = PropsWithChildren<{ profile: BirthStarProfile; caption?: string }>;
+
+/** A profile's label and stored star, which open its result, above `children`. */
+export function ProfileCard({ profile, caption, children }: Props): ReactElement {
+  const { formatStar } = useBirthFormatters();
+  const navigation = useAppNavigation();
+  const { id, label, nakshatraIndex, moonSignIndex } = profile;
+  const star = formatStar(profile);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        accessibilityLabel={[label, star, caption].filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('BirthStarResult', { birth: profile, profileId: id })}
+        style={styles.header}
+      >
+        <HeroCard style={styles.thumbnail}>
+          <StarRing
+            size={38}
+            nakshatraIndex={nakshatraIndex}
+            moonSignIndices={moonSignIndex === null ? [] : [moonSignIndex]}
+            siderealMoonLongitude={null}
+          />
+        </HeroCard>
+        <View style={styles.texts}>
+          <Text weight="semibold">{label}</Text>
+          <Text variant="caption" weight="medium" color="moon">
+            {star}
+          </Text>
+          {caption !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {caption}
+            </Text>
+          )}
+        </View>
+        <Icon source={ChevronRightIcon} size={22} color="textMuted" />
+      </Touchable>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 12, gap: 8 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  thumbnail: { padding: 4, borderRadius: 23 },
+  texts: { flex: 1 },
+});
