@@ -14,7 +14,8 @@ export function getSubjectName(reason: Reason, { t, getNakshatraName, getTithiNa
 /** Returns the time of day that decides the date, or `null` when none does. */
 export function getDecidingWindow(reason: Reason): DayWindow | null {
   if (reason.type === 'window') return reason.window;
-  return reason.type === 'ekadashi' ? 'sunrise' : null;
+  const usesSunrise = reason.type === 'ekadashi' || (reason.type === 'sankranti' && reason.rule === 'nextSunrise');
+  return usesSunrise ? 'sunrise' : null;
 }
 
 function explainWindow(

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { findSolarDay, type Occasion } from '@/domain/almanac/regional';
 import type { NamedLocation } from '@/domain/places';
 import { getUtcOffsetMs } from '@/domain/time';
-import { listOccasionTimes } from '@/features/festivals/occasion-times';
+import { listOccasionDetails } from '@/features/festivals/occasion-details';
 import { explainReason, getSubjectName } from '@/features/festivals/reason-text';
 import { useRegionalDateLabel } from '@/features/festivals/use-regional-labels';
 import { usePlaceName } from '@/features/places';
@@ -30,12 +30,12 @@ export function OccasionSheet({ title, occasion, place, onClose }: Props): React
   const deviceTimeZone = useDeviceTimeZone();
   const { date, reason } = occasion;
   const regionalDate = useRegionalDateLabel(date);
-  const times = listOccasionTimes(occasion, context);
+  const details = listOccasionDetails(occasion, context);
   const { start, isPolar } = findSolarDay(date, place);
   const isInOtherZone = getUtcOffsetMs(start, place.timeZone) !== getUtcOffsetMs(start, deviceTimeZone);
 
   function openEventEditor(): void {
-    const notes = times.map(({ label, value }) => `${label}: ${value}`).join('\n');
+    const notes = details.map(({ label, value }) => `${label}: ${value}`).join('\n');
     onClose();
     navigation.navigate('EventEditor', { date, title, notes, allDay: true, reminderMinutes: DAY_BEFORE_MINUTES });
   }
@@ -63,7 +63,7 @@ export function OccasionSheet({ title, occasion, place, onClose }: Props): React
         <OccasionTimeline occasion={occasion} subjectName={getSubjectName(reason, context)} place={place} />
       </Card>
       <RowCard>
-        {times.map(({ label, value }) => (
+        {details.map(({ label, value }) => (
           <DetailRow key={label} label={label} value={value} />
         ))}
       </RowCard>

@@ -5,7 +5,7 @@ import { findOccasions } from '@/domain/almanac/regional';
 import { CALENDAR_TRADITIONS, EKADASHI_RULES, OBSERVANCE_KINDS } from '@/domain/settings';
 import { listDates, MAX_YEAR, MIN_YEAR } from '@/domain/time';
 
-import { AUCKLAND, CHENNAI, EDISON, listObservances, TROMSO } from './helpers';
+import { AUCKLAND, CHENNAI, EDISON, KIRITIMATI, listObservances, TROMSO } from './helpers';
 
 const JANUARY = { firstDate: '2027-01-01', lastDate: '2027-01-31' };
 const ALL_OBSERVANCES = { tradition: 'tamil', observanceKinds: OBSERVANCE_KINDS, ekadashiRule: 'smarta' };
@@ -50,6 +50,11 @@ test('Pradosham takes the earlier of two evenings', () => {
 test('a Purnima that covers no sunrise takes the date on which it starts', () => {
   const [purnima] = listObservances('purnima', { firstDate: '2027-02-01', lastDate: '2027-02-28' }, CHENNAI);
   expect(purnima).toMatchObject({ date: '2027-02-20', reason: { outcome: 'missed' } });
+});
+
+test('an observance avoids 31 December 1994, which Kiritimati skipped', () => {
+  const [amavasya] = listObservances('amavasya', { firstDate: '1994-12-25', lastDate: '1995-01-05' }, KIRITIMATI);
+  expect(amavasya.date).toBe('1995-01-01');
 });
 
 test('Sankashti carries the moonrise of its date', () => {

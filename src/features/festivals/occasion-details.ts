@@ -1,10 +1,10 @@
-import { type DayWindow, findDayWindow, type Occasion } from '@/domain/almanac/regional';
+import { type DayWindow, findDayWindow, findSolarDay, type Occasion } from '@/domain/almanac/regional';
 import { type IsoDate, toLocalDate } from '@/domain/time';
 
 import { formatDatedRange, type TextContext } from './occasion-text';
 import { getSubjectName } from './reason-text';
 
-export type OccasionTime = { label: string; value: string };
+export type OccasionDetail = { label: string; value: string };
 
 function formatWindow(window: DayWindow, date: IsoDate, context: TextContext): string {
   const { t, formatTimeOnDate, formatTimeRange, place } = context;
@@ -15,17 +15,24 @@ function formatWindow(window: DayWindow, date: IsoDate, context: TextContext): s
   return isOnDate ? formatTimeRange(interval, place.timeZone) : formatDatedRange(interval, context);
 }
 
-function listKeyTimes(occasion: Occasion, context: TextContext): OccasionTime[] {
-  const { t } = context;
-  if (occasion.kind === 'ekadashi')
-    return [{ label: t('festivals.parana'), value: formatDatedRange(occasion.parana, context) }];
-  if (occasion.reason.type !== 'window') return [];
-  const { window } = occasion.reason;
-  return [{ label: t(`festivals.windows.${window}.label`), value: formatWindow(window, occasion.date, context) }];
+function listLeadingDetails(occasion: Occasion, context: TextContext): OccasionDetail[] {
+  const { t, place } = context;
+  const { date, reason } = occasion;
+  if (occasion.kind === 'ekadashi') {
+    return [
+      { label: t('festivals.parana'), value: formatDatedRange(occasion.parana, context) },
+      {
+        label: t('festivals.settings.ekadashiRule'),
+        value: t(`festivals.ekadashiRules.${occasion.reason.rule}.label`),
+      },
+    ];
+  }
+  if (reason.type !== 'window' || (reason.window === 'sunrise' && findSolarDay(date, place).isPolar)) return [];
+  return [{ label: t(`festivals.windows.${reason.window}.label`), value: formatWindow(reason.window, date, context) }];
 }
 
 /** Returns the time at which the occasion is kept, then the times of its tithi, nakshatra or sankranti. */
-export function listOccasionTimes(occasion: Occasion, context: TextContext): OccasionTime[] {
+export function listOccasionDetails(occasion: Occasion, context: TextContext): OccasionDetail[] {
   const { t, formatDateTime, place } = context;
   const { reason } = occasion;
   const name = getSubjectName(reason, context);
@@ -34,7 +41,7 @@ export function listOccasionTimes(occasion: Occasion, context: TextContext): Occ
     return [{ label: t('festivals.sheet.sunEnters', { sign: name }), value }];
   }
   return [
-    ...listKeyTimes(occasion, context),
+    ...listLeadingDetails(occasion, context),
     { label: t('festivals.sheet.begins', { name }), value: formatDateTime(reason.span.start, place.timeZone) },
     { label: t('festivals.sheet.ends', { name }), value: formatDateTime(reason.span.end, place.timeZone) },
   ];
