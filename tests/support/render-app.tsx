@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -11,17 +10,13 @@ import { connectNetwork } from './network';
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// The query cache's garbage collection timers must not keep the Jest worker alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
-  clearInterval: (timer) => clearInterval(timer),
-});
+afterEach(() => jest.useRealTimers());
 
 const SAFE_AREA_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 export async function launchApp(standIns: StandIns) {
+  // Timers advance only while a test waits, so no result depends on the machine's speed.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   connectNetwork(standIns);
   await render(
     <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
