@@ -1,3 +1,4 @@
+import { seedBirthStarProfiles } from './birth-star';
 import { seedSampleEvents } from './events';
 import { CHENNAI, seedDefaultPlace } from './places';
 import { type Seed, seedSettings } from './seed';
@@ -6,5 +7,6 @@ import { type Seed, seedSettings } from './seed';
 export const SAMPLE_SEEDS: readonly Seed[] = [
   seedSettings({ isFirstLaunchComplete: true, holidayCountry: 'IN', holidaySubdivision: 'TN' }),
   seedDefaultPlace(CHENNAI),
+  seedBirthStarProfiles,
   seedSampleEvents,
 ];

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import type { Language } from '@/domain/language';
 
@@ -22,7 +22,10 @@ export function useColors(): Colors {
 export function createThemedStyles<const Styles extends Record<string, ViewStyle | TextStyle>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: buildStyles(COLORS.light), dark: buildStyles(COLORS.dark) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(COLORS.light)),
+    dark: StyleSheet.create(buildStyles(COLORS.dark)),
+  };
   return function useStyles() {
     return stylesByScheme[useTheme().colorScheme];
   };
