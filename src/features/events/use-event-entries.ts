@@ -11,13 +11,13 @@ import { useDeviceTimeZone } from '@/platform';
 import type { CalendarEntry } from '@/shared/ui';
 
 import { useEventFormatters } from './use-event-formatters';
-import { useEvents } from './use-event-stores';
+import { useEvents } from './use-events';
 import { useNotificationPermission } from './use-notification-permission';
 import { useOpenEvent } from './use-open-event';
 
 function getIndicator(event: CalendarEvent, isPermissionDenied: boolean, t: TFunction): CalendarEntry['indicator'] {
-  if (event.syncState === 'conflict') return { icon: SyncProblemIcon, label: t('events.hasConflict') };
-  if (event.isRejected) return { icon: SyncProblemIcon, label: t('events.sync.rejected') };
+  if (event.syncState === 'conflict') return { icon: SyncProblemIcon, label: t('sync.conflict.hint') };
+  if (event.isRejected) return { icon: SyncProblemIcon, label: t('sync.rejected') };
   if (event.reminderMinutes === null) return undefined;
   return isPermissionDenied
     ? { icon: NotificationsOffIcon, label: t('events.reminder.isOff') }

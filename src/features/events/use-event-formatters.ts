@@ -47,7 +47,7 @@ function createEventFormatters(t: TFunction, formatters: Formatters, timeZone: s
     return dateLabel === undefined ? formatSingleDay(schedule) : `${dateLabel} · ${formatSingleDay(schedule)}`;
   }
 
-  return { formatTitle: ({ title }) => title || t('events.untitled'), formatSummary, formatSchedule };
+  return { formatTitle: ({ title }) => title || t('sync.untitled'), formatSummary, formatSchedule };
 }
 
 export function useEventFormatters(): EventFormatters {

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { CalendarEvent, EventFields, SaveOptions } from '@/domain/events';
 import { computeFireAt } from '@/domain/reminders';
+import { useAccountEmail } from '@/features/sync';
 import { useServices } from '@/platform';
 import { useToast, useWriteGuard } from '@/shared/ui';
 import { useStores } from '@/stores';
 
-import { useAccountEmail } from './use-event-stores';
 import { useNotificationPermission } from './use-notification-permission';
 
 type SaveEvent = (fields: EventFields, options: Pick<SaveOptions, 'removeFromGoogle'>) => Promise<boolean>;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type CalendarEvent, type EventFields, hasGoogleCopy } from '@/domain/events';
 import { useEventForm } from '@/features/events/use-event-form';
-import { useEvents } from '@/features/events/use-event-stores';
+import { useEvents } from '@/features/events/use-events';
 import { useSaveEvent } from '@/features/events/use-save-event';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, Screen, ScrollBody, TitleBar } from '@/shared/ui';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IsoDate } from '@/domain/time';
 import { createReminderScheduler } from '@/features/events/reminder-scheduler';
-import { useEvents } from '@/features/events/use-event-stores';
+import { useEvents } from '@/features/events/use-events';
 import { useNotificationBuilder } from '@/features/events/use-notification-builder';
 import { useNotificationPermission } from '@/features/events/use-notification-permission';
 import { subscribeToForeground, useDeviceTimeZone, useServices } from '@/platform';

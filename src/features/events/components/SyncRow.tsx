@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SyncLink } from '@/domain/events';
-import { useAccountEmail } from '@/features/events/use-event-stores';
+import { useAccountEmail } from '@/features/sync';
 import { useServices } from '@/platform';
 import { SwitchRow } from '@/shared/ui';
 
@@ -19,7 +19,7 @@ export function SyncRow({ syncEnabled, link, onChange }: Props): ReactElement {
   const accountEmail = useAccountEmail();
 
   function getSubtitle(): string | undefined {
-    if (googleAuth === null) return t('events.sync.unavailable');
+    if (googleAuth === null) return t('sync.notSetUp.title');
     if (accountEmail === null) return t('events.sync.signedOut');
     if (!syncEnabled) return undefined;
     if (link?.isRejected) return t('events.sync.rejected');

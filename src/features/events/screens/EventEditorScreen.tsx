@@ -6,7 +6,8 @@ import { createDefaultSchedule } from '@/domain/event-editing';
 import { type EventSchedule, getContent } from '@/domain/events';
 import { type Instant, roundToMinute } from '@/domain/time';
 import { EventEditor } from '@/features/events/components/EventEditor';
-import { useAccountEmail, useEvents } from '@/features/events/use-event-stores';
+import { useEvents } from '@/features/events/use-events';
+import { useAccountEmail } from '@/features/sync';
 import { useDeviceTimeZone, useNow } from '@/platform';
 import type { NewEventParams, ScreenProps } from '@/shared/navigation';
 import { BackHeader, EmptyView, Screen } from '@/shared/ui';
@@ -37,7 +38,7 @@ function ExistingEventEditor({ eventId }: { eventId: string }): ReactElement {
   // A sync that changes or deletes the event must not replace what the user is typing.
   const [original] = useState(() => events.findById(eventId));
 
-  if (original === null) {
+  if (original === null || original.isDeleted) {
     return (
       <Screen coversTabBar>
         <BackHeader title={t('events.editor.editTitle')} />
