@@ -33,7 +33,8 @@ export function JourneyField({ label, value, suffix, isPlaceholder, onPress, tra
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // The negative margin aligns the glyph of a trailing button with the card's padding.
+  row: { marginRight: -10, flexDirection: 'row', alignItems: 'center' },
   field: {
     flex: 1,
     minHeight: 50,

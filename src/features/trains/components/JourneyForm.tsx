@@ -2,12 +2,11 @@ import SwapIcon from '@material-symbols/svg-400/rounded/swap_vert.svg';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addDays, type IsoDate } from '@/domain/time';
+import type { IsoDate } from '@/domain/time';
 import { type JourneySearch, type JourneySearchDraft, journeySearchSchema } from '@/domain/trains';
-import { useFormatters } from '@/shared/i18n';
-import { Button, Chip, CompactView, DateSheet, FieldError, IconButton, RowCard } from '@/shared/ui';
+import { Button, FieldError, IconButton, RowCard } from '@/shared/ui';
 
-import { JourneyField } from './JourneyField';
+import { DateField } from './DateField';
 import { StationField } from './StationField';
 
 type Props = {
@@ -19,12 +18,9 @@ type Props = {
 
 export function JourneyForm({ draft, today, onChange, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDate } = useFormatters();
-  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { from, to, date } = draft;
   const search = journeySearchSchema.safeParse(draft).data;
-  const shortcutDate = date === today ? addDays(today, 1) : today;
 
   function submitForm(): void {
     setIsSubmitted(true);
@@ -48,34 +44,16 @@ export function JourneyForm({ draft, today, onChange, onSubmit }: Props): ReactE
           }
         />
         <StationField name="to" station={to} onChange={(station) => onChange({ ...draft, to: station })} />
-        <JourneyField
-          label={t('trains.date')}
-          value={formatDate(date, 'weekday')}
-          onPress={() => setIsDateSheetOpen(true)}
-          trailing={
-            <CompactView>
-              <Chip
-                tone="raised"
-                label={formatRelativeDate(shortcutDate, today)}
-                onPress={() => onChange({ ...draft, date: shortcutDate })}
-              />
-            </CompactView>
-          }
+        <DateField
+          date={date}
+          minDate={today}
+          onChange={(selectedDate) => onChange({ ...draft, date: selectedDate })}
         />
       </RowCard>
       {isSubmitted && !search && (
         <FieldError message={t(from && to ? 'trains.journey.sameStations' : 'trains.journey.missingStations')} />
       )}
       <Button label={t('trains.journey.submit')} onPress={submitForm} />
-      {isDateSheetOpen && (
-        <DateSheet
-          title={t('dates.chooseDate')}
-          date={date}
-          minDate={today}
-          onApply={(selectedDate) => onChange({ ...draft, date: selectedDate })}
-          onClose={() => setIsDateSheetOpen(false)}
-        />
-      )}
     </>
   );
 }

@@ -26,9 +26,11 @@ export function JourneySearchPanel(): ReactElement {
   const parameters = search && { from: search.from.code, to: search.to.code, date: search.date };
   const query = useCachedQuery(createDirectTrainsQuery(useBackendClient(), parameters));
 
+  /** A new date updates the results on screen. A new station clears them. */
   function changeDraft(nextDraft: JourneySearchDraft): void {
     setDraft(nextDraft);
-    setSearch(null);
+    const hasSameStations = nextDraft.from === draft.from && nextDraft.to === draft.to;
+    setSearch(search && hasSameStations ? { ...search, date: nextDraft.date } : null);
   }
 
   function submitSearch(nextSearch: JourneySearch): void {

@@ -1,15 +1,15 @@
 import SearchOffIcon from '@material-symbols/svg-400/rounded/search_off.svg';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBackendClient } from '@/api/backend-context';
 import { createStationSearchQuery } from '@/api/trains';
 import { listDistinctStations, POPULAR_STATIONS, type Station } from '@/domain/trains';
 import { useRecentSearches } from '@/features/trains/hooks/use-recent-searches';
-import { useSearchText } from '@/features/trains/hooks/use-search-text';
-import { Button, EmptyView, ListRow, Screen, SearchField, TitleBar } from '@/shared/ui';
+import { useSearchQuery } from '@/features/trains/hooks/use-search-query';
+import { EmptyView, FullScreenModal, ListRow, SearchField } from '@/shared/ui';
 
 import { ListSection } from './ListSection';
 import { ResultList } from './ResultList';
@@ -36,7 +36,8 @@ function StationSuggestions({ renderStation }: { renderStation: (station: Statio
 /** A full-screen station search. It is open while it is mounted. */
 export function StationPicker({ title, onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { text, setText, debouncedQuery } = useSearchText();
+  const [text, setText] = useState('');
+  const debouncedQuery = useSearchQuery(text);
   const isSearching = debouncedQuery !== '';
   const query = useQuery({
     ...createStationSearchQuery(useBackendClient(), debouncedQuery),
@@ -57,30 +58,25 @@ export function StationPicker({ title, onSelect, onClose }: Props): ReactElement
   }
 
   return (
-    <Modal animationType="slide" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <Screen coversTabBar>
-        <TitleBar title={title} left={<Button variant="muted" label={t('common.cancel')} onPress={onClose} />} />
-        <ResultList
-          query={query}
-          items={query.data?.stations}
-          getKey={(station) => station.code}
-          renderItem={renderStation}
-          header={
-            <SearchField autoFocus label={t('trains.stations.searchLabel')} value={text} onChangeText={setText} />
-          }
-          emptyView={
-            isSearching ? (
-              <EmptyView
-                icon={SearchOffIcon}
-                title={t('trains.stations.noMatchTitle')}
-                message={t('trains.stations.noMatchMessage')}
-              />
-            ) : (
-              <StationSuggestions renderStation={renderStation} />
-            )
-          }
-        />
-      </Screen>
-    </Modal>
+    <FullScreenModal title={title} onClose={onClose}>
+      <ResultList
+        query={query}
+        items={query.data?.stations}
+        getKey={(station) => station.code}
+        renderItem={renderStation}
+        header={<SearchField autoFocus label={t('trains.stations.searchLabel')} value={text} onChangeText={setText} />}
+        emptyView={
+          isSearching ? (
+            <EmptyView
+              icon={SearchOffIcon}
+              title={t('trains.stations.noMatchTitle')}
+              message={t('trains.stations.noMatchMessage')}
+            />
+          ) : (
+            <StationSuggestions renderStation={renderStation} />
+          )
+        }
+      />
+    </FullScreenModal>
   );
 }

@@ -1,7 +1,7 @@
 import SearchOffIcon from '@material-symbols/svg-400/rounded/search_off.svg';
 import TrainIcon from '@material-symbols/svg-400/rounded/train.svg';
 import { keepPreviousData } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBackendClient } from '@/api/backend-context';
@@ -9,7 +9,7 @@ import { createTrainSearchQuery, type TrainSummary } from '@/api/trains';
 import { MIN_TRAIN_QUERY_LENGTH } from '@/domain/trains';
 import { useCachedQuery } from '@/features/feeds';
 import { useRecentSearches } from '@/features/trains/hooks/use-recent-searches';
-import { useSearchText } from '@/features/trains/hooks/use-search-text';
+import { useSearchQuery } from '@/features/trains/hooks/use-search-query';
 import { formatRoute } from '@/features/trains/train-text';
 import { EmptyView, SearchField, Text } from '@/shared/ui';
 
@@ -51,7 +51,8 @@ function RecentTrains(): ReactElement {
 
 export function TrainSearchPanel(): ReactElement {
   const { t } = useTranslation();
-  const { text, setText, debouncedQuery } = useSearchText();
+  const [text, setText] = useState('');
+  const debouncedQuery = useSearchQuery(text);
   const isSearching = debouncedQuery.length >= MIN_TRAIN_QUERY_LENGTH;
   const query = useCachedQuery({
     ...createTrainSearchQuery(useBackendClient(), debouncedQuery),
