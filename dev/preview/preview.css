@@ -20,12 +20,16 @@ html {
   background: light-dark(#ffffff, #1b1c1f);
 }
 
-/* A phone has overlay scroll bars, and draws no outline around a focused input. */
+/* A phone has overlay scroll bars, and draws no focus outline. Its multiline inputs grow with their text. */
 body * {
   scrollbar-width: none;
 }
 
-body > div :is(input, textarea) {
+body > div textarea {
+  field-sizing: content;
+}
+
+body > div * {
   outline: none;
 }
 
