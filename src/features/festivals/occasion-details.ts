@@ -1,7 +1,7 @@
 import { type DayWindow, findDayWindow, findSolarDay, type Occasion } from '@/domain/almanac/regional';
 import { type IsoDate, toLocalDate } from '@/domain/time';
 
-import { formatDatedRange, type TextContext } from './occasion-text';
+import { formatDatedRange, getSignPrefix, type TextContext } from './occasion-text';
 import { getSubjectName } from './reason-text';
 
 export type OccasionDetail = { label: string; value: string };
@@ -35,11 +35,11 @@ function listLeadingDetails(occasion: Occasion, context: TextContext): OccasionD
 export function listOccasionDetails(occasion: Occasion, context: TextContext): OccasionDetail[] {
   const { t, formatDateTime, place } = context;
   const { reason } = occasion;
-  const name = getSubjectName(reason, context);
   if (reason.type === 'sankranti') {
     const value = formatDateTime(reason.sankranti.instant, place.timeZone);
-    return [{ label: t('festivals.sheet.sunEnters', { sign: name }), value }];
+    return [{ label: t('festivals.sheet.sunEnters', { sign: getSignPrefix(reason.sankranti, t) }), value }];
   }
+  const name = getSubjectName(reason, context);
   return [
     ...listLeadingDetails(occasion, context),
     { label: t('festivals.sheet.begins', { name }), value: formatDateTime(reason.span.start, place.timeZone) },

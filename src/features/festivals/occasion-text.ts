@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Occasion } from '@/domain/almanac/regional';
+import type { Occasion, Sankranti } from '@/domain/almanac/regional';
 import type { GeoLocation } from '@/domain/places';
 import type { CalendarTradition } from '@/domain/settings';
 import { type Interval, toLocalDate } from '@/domain/time';
@@ -17,6 +17,11 @@ type EntryText = Pick<CalendarEntry, 'id' | 'title' | 'summary' | 'description'>
 export function formatDatedRange(interval: Interval, { formatDate, formatTimeRange, place }: TextContext): string {
   const date = toLocalDate(interval.start, place.timeZone);
   return `${formatDate(date, 'dayMonth')}, ${formatTimeRange(interval, place.timeZone)}`;
+}
+
+/** Returns the form of a sign's name that precedes a noun, which differs from `getSignName` in southern languages. */
+export function getSignPrefix({ signIndex }: Sankranti, t: TFunction): string {
+  return t(`festivals.signPrefixes.${signIndex - 1}`);
 }
 
 export function getEntryText(occasion: Occasion, tradition: CalendarTradition, context: TextContext): EntryText {
@@ -45,9 +50,9 @@ export function getEntryText(occasion: Occasion, tradition: CalendarTradition, c
       return { id, title, summary, description: summary };
     }
     case 'sankranti': {
-      const { signIndex, instant } = occasion.reason.sankranti;
-      const sign = t(`festivals.signPrefixes.${signIndex - 1}`);
-      const summary = formatTimeOnDate(instant, place.timeZone, occasion.date);
+      const { sankranti } = occasion.reason;
+      const sign = getSignPrefix(sankranti, t);
+      const summary = formatTimeOnDate(sankranti.instant, place.timeZone, occasion.date);
       const description = `${t('festivals.sheet.sunEnters', { sign })}: ${summary}`;
       return { id, title: t('festivals.sankrantiTitle', { sign }), summary, description };
     }

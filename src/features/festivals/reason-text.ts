@@ -1,12 +1,12 @@
 import type { DayWindow, Occasion, WindowReason } from '@/domain/almanac/regional';
 
-import type { TextContext } from './occasion-text';
+import { getSignPrefix, type TextContext } from './occasion-text';
 
 type Reason = Occasion['reason'];
 
 /** Returns the name of the tithi, nakshatra or sign that decides the date. */
-export function getSubjectName(reason: Reason, { t, getNakshatraName, getTithiName }: TextContext): string {
-  if (reason.type === 'sankranti') return t(`festivals.signPrefixes.${reason.sankranti.signIndex - 1}`);
+export function getSubjectName(reason: Reason, { getNakshatraName, getSignName, getTithiName }: TextContext): string {
+  if (reason.type === 'sankranti') return getSignName(reason.sankranti.signIndex);
   const isNakshatra = reason.type === 'window' && reason.element === 'nakshatra';
   return isNakshatra ? getNakshatraName(reason.span.index) : getTithiName(reason.span.index);
 }
@@ -55,7 +55,11 @@ export function explainReason(reason: Reason, placeName: string, context: TextCo
         : t(`festivals.reasons.ekadashi.${reason.pattern}`, { place: placeName });
     case 'sankranti': {
       const time = formatDateTime(reason.sankranti.instant, place.timeZone);
-      const entry = t('festivals.reasons.sunEnters', { sign: name, time, place: placeName });
+      const entry = t('festivals.reasons.sunEnters', {
+        sign: getSignPrefix(reason.sankranti, t),
+        time,
+        place: placeName,
+      });
       return reason.rule === 'civilDate' ? entry : `${entry} ${t(`festivals.reasons.sankrantiRules.${reason.rule}`)}`;
     }
   }

@@ -9,3 +9,8 @@ export async function createTextContext(place: GeoLocation, language: Language =
   const { t } = await createI18n(language);
   return { t, place, ...createDateFormatters(t), ...createTimeFormatters(t, false), ...createAlmanacNames(t) };
 }
+
+/** Replaces no-break spaces with plain ones. */
+export function normalizeSpaces(text: string) {
+  return text.replace(/\s/g, ' ');
+}

@@ -13,7 +13,7 @@ import {
   TROMSO,
 } from '@tests/domain/almanac/regional/helpers';
 
-import { createTextContext } from './helpers';
+import { createTextContext, normalizeSpaces } from './helpers';
 
 test.each([
   ['diwali', 2026, 'Amavasya covers the evening in Delhi.'],
@@ -29,7 +29,7 @@ test.each([
   ],
 ])('explains %s %i', async (id, year, expectedText) => {
   const text = explainReason(findFestival(id, year, DELHI).reason, 'Delhi', await createTextContext(DELHI));
-  expect(text.replace(/\s/g, ' ')).toBe(expectedText);
+  expect(normalizeSpaces(text)).toBe(expectedText);
 });
 
 test.each([
@@ -40,7 +40,7 @@ test.each([
 ])('describes %s on %s', async (kind, date, place, expectedText) => {
   const [observance] = listObservances(kind, { firstDate: date, lastDate: date }, place);
   const { description } = getEntryText(observance, 'amanta', await createTextContext(place));
-  expect(description.replace(/\s/g, ' ')).toBe(expectedText);
+  expect(normalizeSpaces(description)).toBe(expectedText);
 });
 
 test.each([

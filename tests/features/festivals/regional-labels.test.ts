@@ -2,7 +2,7 @@ import { computeRegionalDate } from '@/domain/almanac/regional';
 import { formatRegionalDate, formatRegionalMonths } from '@/features/festivals/regional-labels';
 import { CHENNAI } from '@tests/fixtures/locations';
 
-import { createTextContext } from './helpers';
+import { createTextContext, normalizeSpaces } from './helpers';
 
 test.each([
   ['amanta', 'en', '2027-01-14', 'Pausha Shukla Shashthi, Shaka 1948'],
@@ -14,7 +14,8 @@ test.each([
   ['bengali', 'bn', '2027-04-15', '1 বৈশাখ, 1434 বঙ্গাব্দ'],
 ])('formats a %s date in %s', async (tradition, language, date, expectedLabel) => {
   const context = await createTextContext(CHENNAI, language);
-  expect(formatRegionalDate(computeRegionalDate(date, tradition, CHENNAI), context.t, context)).toBe(expectedLabel);
+  const label = formatRegionalDate(computeRegionalDate(date, tradition, CHENNAI), context.t, context);
+  expect(normalizeSpaces(label)).toBe(expectedLabel);
 });
 
 test.each([
@@ -24,5 +25,5 @@ test.each([
 ])('formats the %s months of %s', async (tradition, month, expectedLabel) => {
   const { t } = await createTextContext(CHENNAI);
   const dates = [`${month}-01`, `${month}-30`].map((date) => computeRegionalDate(date, tradition, CHENNAI));
-  expect(formatRegionalMonths(dates, t)).toBe(expectedLabel);
+  expect(normalizeSpaces(formatRegionalMonths(dates, t))).toBe(expectedLabel);
 });
