@@ -22,10 +22,12 @@ export function removeFavourite(favourites: FavouriteTrain[], trainNumber: strin
   return favourites.filter((favourite) => favourite.trainNumber !== trainNumber);
 }
 
-/** Puts `favourite` first. Returns `favourites` unchanged when it has that train, or MAX_FAVOURITE_COUNT trains. */
+/** Inserts `favourite`, newest first, unless `favourites` has that train or MAX_FAVOURITE_COUNT trains. */
 export function addFavourite(favourites: FavouriteTrain[], favourite: FavouriteTrain): FavouriteTrain[] {
   if (favourites.length >= MAX_FAVOURITE_COUNT || findFavourite(favourites, favourite.trainNumber)) return favourites;
-  return [favourite, ...favourites];
+  const newerFavourites = favourites.filter(({ addedAt }) => addedAt > favourite.addedAt);
+  const olderFavourites = favourites.filter(({ addedAt }) => addedAt <= favourite.addedAt);
+  return [...newerFavourites, favourite, ...olderFavourites];
 }
 
 export function setSavedTimetable(favourites: FavouriteTrain[], savedTimetable: FetchedTimetable): FavouriteTrain[] {

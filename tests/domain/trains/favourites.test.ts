@@ -11,6 +11,12 @@ test('does not add a twenty-first favourite', () => {
   expect(addFavourite(buildFavourites(20), FAVOURITE)).toEqual(buildFavourites(20));
 });
 
+test('restores a favourite behind newer ones', () => {
+  const newerFavourite = { ...buildFavourite('12007'), addedAt: '2027-02-01T00:00:00.000Z' };
+
+  expect(addFavourite([newerFavourite], FAVOURITE)).toEqual([newerFavourite, FAVOURITE]);
+});
+
 test('does not add a train twice', () => {
   expect(addFavourite([FAVOURITE], FAVOURITE)).toEqual([FAVOURITE]);
 });

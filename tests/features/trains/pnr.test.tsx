@@ -85,6 +85,36 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+describe('Add to calendar', () => {
+  async function saveJourneyEvent(app) {
+    await checkPnr();
+    await screen.findByRole('button', { name: 'Add to calendar', disabled: false });
+    await pressControl('Add to calendar');
+    await pressControl('Save');
+    await findControl('Check');
+    const [, storedText] = [...app.storage.entries].find(([key]) => key.startsWith('events/'));
+    return JSON.parse(storedText).value;
+  }
+
+  test('creates an event from departure to arrival in Indian time', async () => {
+    const app = await renderTrainsTab({ device: { timeZone: 'Europe/London' } });
+
+    expect(await saveJourneyEvent(app)).toMatchObject({
+      title: '12637 Pandian Express',
+      notes: 'Chennai Egmore to Madurai Jn\nPNR 1234567890',
+      start: '2027-01-21T16:10:00.000Z',
+      end: '2027-01-21T23:55:00.000Z',
+    });
+  });
+
+  test('creates an all-day event when the timetable is unavailable', async () => {
+    const app = await renderTrainsTab();
+    serveRailError('/trains/12637', 'unavailable');
+
+    expect(await saveJourneyEvent(app)).toMatchObject({ allDay: true, start: expect.stringMatching(/^2027-01-21/) });
+  });
+});
+
 describe('a recent PNR, after a restart', () => {
   test.each([
     ['offline', (app) => app.setOnline(false), "You're offline · as of 8:05 AM"],

@@ -37,7 +37,7 @@ export function PassengerRow({ passenger: { number, bookingStatus, currentStatus
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
+  row: { paddingVertical: 10, gap: 2 },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -27,6 +27,20 @@ export function StopColumnTitles(): ReactElement {
   );
 }
 
+function StopTimes({ row: { stop, dayOffset } }: { row: TimelineRow }): ReactElement {
+  return (
+    <CompactView style={styles.times}>
+      <Text isTabular align="right" style={styles.timeColumn}>
+        {stop.arrival?.time ?? '—'}
+      </Text>
+      <Text isTabular weight="semibold" align="right" style={styles.timeColumn}>
+        {stop.departure?.time ?? '—'}
+        {stop.departure && <DayOffsetSuffix dayOffset={stop.departure.dayOffset - dayOffset} />}
+      </Text>
+    </CompactView>
+  );
+}
+
 export function StopRow({ row }: { row: TimelineRow }): ReactElement {
   const { t } = useTranslation();
   const { station, arrival, departure, distanceKm, platform } = row.stop;
@@ -52,21 +66,15 @@ export function StopRow({ row }: { row: TimelineRow }): ReactElement {
       )}
       <View accessible role="group" aria-label={labelParts.join(', ')} style={styles.row}>
         <TimelineSegment hasMarker isOrigin={row.isOrigin} isTerminus={row.isTerminus} />
-        <View style={[styles.stationColumn, styles.station]}>
-          <Text weight="semibold">{station.name}</Text>
+        <View style={styles.stop}>
+          <View style={styles.nameAndTimes}>
+            <Text weight="semibold">{station.name}</Text>
+            <StopTimes row={row} />
+          </View>
           <Text variant="caption" color="textMuted">
             {details.join(' · ')}
           </Text>
         </View>
-        <CompactView style={styles.row}>
-          <Text isTabular align="right" style={styles.timeColumn}>
-            {arrival?.time ?? '—'}
-          </Text>
-          <Text isTabular weight="semibold" align="right" style={styles.timeColumn}>
-            {departure?.time ?? '—'}
-            {departure && <DayOffsetSuffix dayOffset={departure.dayOffset - row.dayOffset} />}
-          </Text>
-        </CompactView>
       </View>
     </View>
   );
@@ -75,6 +83,8 @@ export function StopRow({ row }: { row: TimelineRow }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   stationColumn: { flex: 1 },
-  station: { paddingVertical: 10 },
+  stop: { flex: 1, paddingVertical: 10 },
+  nameAndTimes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  times: { marginLeft: 'auto', flexDirection: 'row' },
   timeColumn: { minWidth: 54, marginLeft: 8, flexShrink: 0 },
 });

@@ -13,16 +13,18 @@ export function TimelineSegment({ hasMarker, isOrigin, isTerminus }: Props): Rea
 
   return (
     <View style={styles.segment}>
-      <View style={[styles.line, isOrigin && styles.hiddenLine]} />
+      <View style={[styles.upperLine, isOrigin && styles.hiddenLine]} />
       {hasMarker && <View style={[styles.marker, (isOrigin || isTerminus) && styles.filledMarker]} />}
-      <View style={[styles.line, isTerminus && styles.hiddenLine]} />
+      <View style={[styles.lowerLine, isTerminus && styles.hiddenLine]} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   segment: { width: MARKER_SIZE, marginRight: 14, alignSelf: 'stretch', alignItems: 'center' },
-  line: { flex: 1, width: 2, backgroundColor: colors.accent },
+  // The height aligns the marker with the station name.
+  upperLine: { height: 13, width: 2, backgroundColor: colors.accent },
+  lowerLine: { flex: 1, width: 2, backgroundColor: colors.accent },
   hiddenLine: { opacity: 0 },
   marker: {
     width: MARKER_SIZE,
