@@ -17,7 +17,7 @@ export type DaySegment = Interval & {
   choghadiya: Choghadiya;
 };
 
-const SEGMENT_COUNT = 8;
+export const SEGMENT_COUNT = 8;
 const MUHURTA_COUNT = 15;
 const ABHIJIT_MUHURTA_INDEX = 8;
 const BRAHMA_MUHURTA_INDEX = 14;

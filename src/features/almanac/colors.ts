@@ -1,17 +1,27 @@
-import { type DaySegment, getEventBody, getSegmentQuality, type Kalam, type SkyEvent } from '@/domain/almanac';
+import {
+  type DaySegment,
+  getEventBody,
+  getSegmentQuality,
+  type Kalam,
+  type SegmentQuality,
+  type SkyEvent,
+} from '@/domain/almanac';
 import { type ColorToken, TONES } from '@/shared/theme';
 
-type ColorPair = { foreground: ColorToken; background: ColorToken };
+/** `edge` outlines the segment in the chart. */
+type SegmentColors = { foreground: ColorToken; background: ColorToken; edge: ColorToken };
 
-const KALAM_COLORS: Record<Kalam, ColorPair> = {
-  rahuKalam: { foreground: 'background', background: 'danger' },
-  yamagandam: TONES.sun,
-  gulika: TONES.moon,
+const SEGMENT_COLORS: Record<Kalam | SegmentQuality, SegmentColors> = {
+  rahuKalam: { foreground: 'background', background: 'danger', edge: 'danger' },
+  yamagandam: { ...TONES.sun, edge: 'sun' },
+  gulika: { ...TONES.moon, edge: 'moon' },
+  good: { ...TONES.accent, edge: 'accent' },
+  neutral: { ...TONES.neutral, edge: 'borderStrong' },
+  bad: { ...TONES.neutral, edge: 'borderStrong' },
 };
 
-export function getSegmentColors(segment: DaySegment): ColorPair {
-  if (segment.kalam !== null) return KALAM_COLORS[segment.kalam];
-  return getSegmentQuality(segment) === 'good' ? TONES.accent : TONES.neutral;
+export function getSegmentColors(segment: DaySegment): SegmentColors {
+  return SEGMENT_COLORS[segment.kalam ?? getSegmentQuality(segment)];
 }
 
 export function getEventColor(event: SkyEvent): ColorToken {

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
-import type { DaySegment } from '@/domain/almanac';
+import { type DaySegment, SEGMENT_COUNT } from '@/domain/almanac';
 import { containsInstant, type Instant, type Interval } from '@/domain/time';
 import { getElapsedFraction, type Point } from '@/features/almanac/chart-geometry';
 import { getSegmentColors } from '@/features/almanac/colors';
@@ -38,24 +38,13 @@ function buildArcPath(startFraction: number, endFraction: number, radius: number
 /** The segments along the Sun's arc, around `children`. Screen readers skip it, because the table has the same facts. */
 export function SegmentChart({ daylight, segments, now, children }: Props): ReactElement {
   const colors = useColors();
-  const segmentCount = segments.length;
 
   return (
     <CompactView aria-hidden style={styles.chart}>
       <Svg width={WIDTH} height={HEIGHT}>
         <Path d={buildArcPath(0, 1, SUN_PATH_RADIUS)} fill="none" stroke={colors.borderStrong} strokeDasharray="2 5" />
         {segments.map((segment) => (
-          <Path
-            key={segment.index}
-            d={buildArcPath(
-              (segment.index - 1) / segmentCount + GAP_FRACTION,
-              segment.index / segmentCount - GAP_FRACTION,
-              BAND_RADIUS,
-            )}
-            fill="none"
-            stroke={colors[getSegmentColors(segment).background]}
-            strokeWidth={BAND_WIDTH}
-          />
+          <SegmentArc key={segment.index} segment={segment} />
         ))}
         <Path d={`M0 ${CENTER + 1}H${WIDTH}`} stroke={colors.borderStrong} />
         {containsInstant(daylight, now) && (
@@ -63,7 +52,7 @@ export function SegmentChart({ daylight, segments, now, children }: Props): Reac
         )}
       </Svg>
       {segments.map((segment) => {
-        const { x, y } = getArcPoint((segment.index - 0.5) / segmentCount, BAND_RADIUS);
+        const { x, y } = getArcPoint((segment.index - 0.5) / SEGMENT_COUNT, BAND_RADIUS);
         return (
           <View key={segment.index} style={[styles.label, { left: x - LABEL_SIZE / 2, top: y - LABEL_SIZE / 2 }]}>
             <Text variant="small" weight="semibold" color={getSegmentColors(segment).foreground}>
@@ -74,6 +63,19 @@ export function SegmentChart({ daylight, segments, now, children }: Props): Reac
       })}
       <View style={styles.summary}>{children}</View>
     </CompactView>
+  );
+}
+
+function SegmentArc({ segment }: { segment: DaySegment }): ReactElement {
+  const colors = useColors();
+  const { background, edge } = getSegmentColors(segment);
+  const start = (segment.index - 1) / SEGMENT_COUNT + GAP_FRACTION;
+  const end = segment.index / SEGMENT_COUNT - GAP_FRACTION;
+  return (
+    <G fill="none">
+      <Path d={buildArcPath(start, end, BAND_RADIUS)} stroke={colors[background]} strokeWidth={BAND_WIDTH} />
+      <Path d={buildArcPath(start, end, BAND_RADIUS + BAND_WIDTH / 2)} stroke={colors[edge]} strokeWidth={4} />
+    </G>
   );
 }
 
