@@ -2,6 +2,7 @@ import { seedBirthStarProfiles } from './birth-star';
 import { seedSampleEvents } from './events';
 import { CHENNAI, seedDefaultPlace } from './places';
 import { type Seed, seedSettings } from './seed';
+import { seedSampleClockCities } from './world-clock';
 
 /** One family's data, for the preview's panel and the screenshots. */
 export const SAMPLE_SEEDS: readonly Seed[] = [
@@ -9,4 +10,5 @@ export const SAMPLE_SEEDS: readonly Seed[] = [
   seedDefaultPlace(CHENNAI),
   seedBirthStarProfiles,
   seedSampleEvents,
+  seedSampleClockCities,
 ];

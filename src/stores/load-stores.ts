@@ -1,6 +1,7 @@
 import type { Services } from '@/platform';
 
 import { loadBirthStarProfilesStore } from './birth-star-profiles';
+import { loadClockCitiesStore } from './clock-cities';
 import { loadEventsStore } from './events';
 import { loadFeedbackStores } from './feedback';
 import { loadPlacesStore } from './places';
@@ -11,6 +12,7 @@ import { loadTrainStores } from './trains';
 
 const STORE_LOADERS = {
   birthStarProfiles: loadBirthStarProfilesStore,
+  clockCities: loadClockCitiesStore,
   events: loadEventsStore,
   feedback: loadFeedbackStores,
   places: loadPlacesStore,

@@ -19,6 +19,10 @@ export async function fillField(label: string, text: string) {
   await fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 }
 
+export async function enterSearchText(text: string) {
+  await fireEvent.changeText((await screen.findAllByRole('searchbox')).at(-1), text);
+}
+
 export async function openTab(label: string) {
   await pressControl(label, 'tab');
 }

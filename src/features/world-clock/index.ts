@@ -1,3 +1,5 @@
 import type { FeatureScreens } from '@/shared/navigation';
 
-export const worldClockScreens: FeatureScreens = {};
+import { WorldClockScreen } from './screens/WorldClockScreen';
+
+export const worldClockScreens = { WorldClock: WorldClockScreen } satisfies FeatureScreens;

@@ -15,9 +15,14 @@ export function Illustration({ icon, tone }: Props): ReactElement {
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width={176} height={104}>
-        <Circle cx={140} cy={78} r={18} fill={colors.sun} />
-        <Path d="M144 50l1-7M159 57l5-5M168 72l6-1" stroke={colors.sun} strokeWidth={2.5} strokeLinecap="round" />
         <Path d="M30.3 96a62 62 0 1 1 115.4 0z" fill={colors[TONES[tone].background]} />
+        <Path d="M133 96a16 16 0 0 1 32 0z" fill={colors.sun} />
+        <Path
+          d="M149 74v-5M133.5 80.5l-3.5-3.5M164.5 80.5l3.5-3.5"
+          stroke={colors.sun}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+        />
         <Path d="M24 14a11 11 0 1 0 12 14a9 9 0 0 1-12-14z" fill={colors.moon} />
         <Circle cx={10} cy={50} r={2} fill={colors.moon} />
         <Circle cx={48} cy={8} r={1.5} fill={colors.moon} />

@@ -1,0 +1,3 @@
+export * from './city-time';
+export * from './clock-city';
+export * from './preview';

@@ -1,0 +1,87 @@
+import MoonIcon from '@material-symbols/svg-400/rounded/dark_mode-fill.svg';
+import SunIcon from '@material-symbols/svg-400/rounded/light_mode-fill.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { Instant } from '@/domain/time';
+import { type ClockCity, computeCityTime } from '@/domain/world-clock';
+import { usePlaceName } from '@/features/places';
+import { useDeviceTimeZone } from '@/platform';
+import { useFormatters } from '@/shared/i18n';
+import { createThemedStyles, PAGE_MARGIN } from '@/shared/theme';
+import { IconCircle, Text, Touchable } from '@/shared/ui';
+
+import { ClockTime } from './ClockTime';
+
+type Props = { city: ClockCity; instant: Instant; onDelete: () => void };
+
+export function ClockRow({ city, instant, onDelete }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatClockTime, formatDate, formatDuration } = useFormatters();
+  const styles = useStyles();
+  const name = usePlaceName(city);
+  const { date, time, offsetFromDeviceMs, isDaytime } = computeCityTime(city, instant, useDeviceTimeZone());
+
+  function formatOffset(): string {
+    if (offsetFromDeviceMs === 0) return t('worldClock.sameTime');
+    const duration = formatDuration(Math.abs(offsetFromDeviceMs));
+    return t(offsetFromDeviceMs > 0 ? 'worldClock.ahead' : 'worldClock.behind', { duration });
+  }
+
+  const details = `${formatDate(date, 'weekday')} · ${formatOffset()}`;
+
+  // A screen reader uses the row's Delete action instead of this button, which lies behind the row.
+  const deleteButton = (
+    <Touchable
+      aria-hidden
+      testID={`delete-${city.name}`}
+      accessibilityLabel={t('common.delete')}
+      onPress={onDelete}
+      style={styles.deleteButton}
+    >
+      <Text weight="semibold" color="background">
+        {t('common.delete')}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Swipeable overshootRight={false} renderRightActions={() => deleteButton}>
+      <View
+        accessible
+        role="listitem"
+        aria-label={[name, formatClockTime(time), t(isDaytime ? 'worldClock.day' : 'worldClock.night'), details].join(
+          ', ',
+        )}
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={onDelete}
+        style={styles.row}
+      >
+        <IconCircle icon={isDaytime ? SunIcon : MoonIcon} tone={isDaytime ? 'sun' : 'moon'} />
+        <View style={styles.texts}>
+          <Text variant="heading">{name}</Text>
+          <Text variant="caption" color="textMuted">
+            {details}
+          </Text>
+        </View>
+        <ClockTime time={time} />
+      </View>
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: 72,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    backgroundColor: colors.background,
+  },
+  texts: { flex: 1 },
+  deleteButton: { paddingHorizontal: 20, backgroundColor: colors.danger },
+}));
