@@ -2,6 +2,7 @@ import { seedBirthStarProfiles } from './birth-star';
 import { seedSampleEvents } from './events';
 import { CHENNAI, seedDefaultPlace } from './places';
 import { type Seed, seedSettings } from './seed';
+import { seedSampleTrains } from './trains';
 import { seedSampleClockCities } from './world-clock';
 
 /** One family's data, for the preview's panel and the screenshots. */
@@ -10,5 +11,6 @@ export const SAMPLE_SEEDS: readonly Seed[] = [
   seedDefaultPlace(CHENNAI),
   seedBirthStarProfiles,
   seedSampleEvents,
+  seedSampleTrains,
   seedSampleClockCities,
 ];

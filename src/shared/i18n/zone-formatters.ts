@@ -12,5 +12,6 @@ export function formatUtcOffset(offsetMs: number): string {
 export function formatZoneName(instant: Instant, timeZone: string): string {
   const abbreviation = getZoneAbbreviation(instant, timeZone);
   const offset = formatUtcOffset(getUtcOffsetMs(instant, timeZone));
-  return abbreviation === null || abbreviation === offset ? offset : `${abbreviation}, ${offset}`;
+  if (abbreviation === null) return offset;
+  return offset === 'UTC' ? abbreviation : `${abbreviation}, ${offset}`;
 }

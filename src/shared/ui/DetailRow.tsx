@@ -34,13 +34,13 @@ export function DetailRow({ label, value, caption, onPress, indicator = 'chevron
               {value}
             </Text>
           )}
-          {caption !== undefined && (
-            <Text variant="caption" color="textMuted" align="right">
-              {caption}
-            </Text>
-          )}
           {children}
         </View>
+        {caption !== undefined && (
+          <Text variant="caption" color="textMuted" align="right" style={styles.caption}>
+            {caption}
+          </Text>
+        )}
       </LabelValueLayout>
     </Row>
   );
@@ -48,5 +48,6 @@ export function DetailRow({ label, value, caption, onPress, indicator = 'chevron
 
 const styles = StyleSheet.create({
   label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  caption: { width: '100%' },
   value: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
 });
