@@ -6,7 +6,7 @@ captureScreen('holidays-observed', {
   settings: { holidayCountry: 'US' },
   height: 1000,
 });
-captureScreen('holidays-fixed-only', { now: '2040-01-14T09:41:00+05:30', height: 900 });
+captureScreen('holidays-partly-covered', { now: '2040-01-14T09:41:00+05:30', height: 900 });
 captureScreen('holidays-not-covered', { settings: { holidayCountry: 'LK' }, height: 900 });
 
 for (const setting of ['country', 'state'] as const) {

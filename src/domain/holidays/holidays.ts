@@ -21,8 +21,8 @@ export type Holiday = {
 /** A `null` subdivision selects the national holidays. */
 export type HolidayQuery = { year: number; subdivision: string | null; language: Language };
 
-/** `fixedOnly` means that the holidays of lunar calendars are missing. */
-export type HolidayCoverage = 'full' | 'fixedOnly' | 'none';
+/** `partial` means that some holidays of lunar calendars are missing. */
+export type HolidayCoverage = 'full' | 'partial' | 'none';
 
 /** Dates that version 0.111 of the source revised, keyed by country, English name and the date in the table. */
 const DATE_CORRECTIONS: Record<string, IsoDate> = {
@@ -77,5 +77,5 @@ export function listHolidays(table: HolidayTable, query: HolidayQuery): Holiday[
 
 export function getHolidayCoverage(table: HolidayTable, year: number): HolidayCoverage {
   if (!containsYear(table.years, year)) return 'none';
-  return containsYear(table.movableFeastYears, year) ? 'full' : 'fixedOnly';
+  return containsYear(table.movableFeastYears, year) ? 'full' : 'partial';
 }

@@ -92,10 +92,10 @@ describe('listHolidays', () => {
 describe('getHolidayCoverage', () => {
   test.each([
     ['IN', 1947, 'none'],
-    ['IN', 2000, 'fixedOnly'],
+    ['IN', 2000, 'partial'],
     ['IN', 2001, 'full'],
     ['IN', 2035, 'full'],
-    ['IN', 2036, 'fixedOnly'],
+    ['IN', 2036, 'partial'],
     ['LK', 2027, 'none'],
   ])('rates %s in %d as %s', async (countryCode, year, expectedCoverage) => {
     expect(getHolidayCoverage(await loadHolidayTable(countryCode), year)).toBe(expectedCoverage);

@@ -22,8 +22,8 @@ const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation'
 
 const TEXT_FIELDS = [
   { name: 'name', autoCapitalize: 'words', maxLength: MAX_LOCALITY_NAME_LENGTH },
-  { name: 'lat', keyboardType: SIGNED_NUMBER_KEYBOARD, placeholder: '13.08' },
-  { name: 'lon', keyboardType: SIGNED_NUMBER_KEYBOARD, placeholder: '80.27' },
+  { name: 'lat', keyboardType: SIGNED_NUMBER_KEYBOARD },
+  { name: 'lon', keyboardType: SIGNED_NUMBER_KEYBOARD },
 ] as const;
 
 export function CoordinatesForm({ table, initialName, onSubmit, onClose }: Props): ReactElement {

@@ -46,7 +46,7 @@ export function CurrentLocationRow({ guardWrite }: { guardWrite: WriteGuard }): 
             isCurrent && <Icon source={CheckCircleIcon} size={20} color="accent" />
           )
         }
-        hasChevron={false}
+        hasChevron={!isLocating && !isCurrent}
         onPress={isLocating ? undefined : requestLocation}
       />
       {hasFailed && locationFailure && (

@@ -34,11 +34,11 @@ export function LanguageGrid({ value, onChange }: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   option: {
     flexGrow: 1,
-    minWidth: '21%',
-    paddingHorizontal: 4,
+    minWidth: '23.5%',
+    paddingHorizontal: 2,
     borderRadius: RADIUS.button,
     backgroundColor: colors.surface,
   },
