@@ -80,6 +80,15 @@ describe('createReminderScheduler', () => {
     expect(listTitles('scheduled')).toEqual([]);
   });
 
+  it.each([
+    ['prompts for the permission when a reminder is upcoming', [EVENT], 'granted'],
+    ['does not prompt without a reminder', [buildEvent()], 'undetermined'],
+  ])('%s', async (_title, events, expectedPermission) => {
+    const { updateNotifications, notifier } = createScheduler(createFakeNotifier({ permission: 'undetermined' }));
+    await updateNotifications(events);
+    expect(await notifier.getPermission()).toBe(expectedPermission);
+  });
+
   it('applies concurrent updates in call order', async () => {
     const { updateNotifications, listTitles } = createScheduler();
     await Promise.all([updateNotifications([EVENT]), updateNotifications([])]);

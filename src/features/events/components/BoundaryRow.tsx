@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getBoundaryDate, type ScheduleBoundary, setBoundaryDate, setBoundaryTime } from '@/domain/event-editing';
 import type { EventSchedule } from '@/domain/events';
@@ -33,10 +33,7 @@ export function BoundaryRow({ boundary, schedule, error, onChange }: Props): Rea
         tone={error === undefined ? 'raised' : 'danger'}
         label={label}
         accessibilityLabel={`${t(`events.editor.${boundary}.${picker}`)}, ${label}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setActivePicker(picker);
-        }}
+        onPress={() => setActivePicker(picker)}
       />
     );
   }

@@ -40,7 +40,9 @@ export function EventFormFields({ form, storedEvent }: Props): ReactElement {
       </RowCard>
       <TextField
         multiline
+        isLabelHidden
         label={t('events.editor.notes')}
+        placeholder={t('events.editor.notes')}
         value={fields.notes ?? ''}
         error={getErrorMessage('notes')}
         onChangeText={(notes) => changeFields({ notes: notes === '' ? null : notes })}
@@ -51,5 +53,6 @@ export function EventFormFields({ form, storedEvent }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notes: { minHeight: 112 },
+  // Longer notes scroll inside the field, which then fits above the keyboard.
+  notes: { minHeight: 112, maxHeight: 224 },
 });

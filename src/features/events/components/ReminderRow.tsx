@@ -1,7 +1,7 @@
 import NotificationsOffIcon from '@material-symbols/svg-400/rounded/notifications_off.svg';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type EventFields, getDateSpan, REMINDER_MINUTES, type ReminderMinutes } from '@/domain/events';
 import { computeFireAt } from '@/domain/reminders';
@@ -37,18 +37,13 @@ export function ReminderRow({ fields, isImported, onChange }: Props): ReactEleme
     return fields.allDay ? formatFireAt(reminderMinutes) : undefined;
   }
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
       <ListRow
         title={t('events.reminder.title')}
         subtitle={getSubtitle()}
         value={isOff ? t('events.reminder.off') : formatOffset(reminderMinutes)}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isOff && (
         <View style={styles.banner}>

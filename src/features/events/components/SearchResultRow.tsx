@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type CalendarEvent, getDateSpan } from '@/domain/events';
-import { type IsoDate, parseDate } from '@/domain/time';
+import { getWeekday, type IsoDate, parseDate } from '@/domain/time';
 import { getNotesExcerpt } from '@/features/events/search-results';
 import { useEventFormatters } from '@/features/events/use-event-formatters';
 import { useOpenEvent } from '@/features/events/use-open-event';
@@ -16,12 +16,13 @@ type Props = { event: CalendarEvent; query: string; today: IsoDate; isPast: bool
 
 export function SearchResultRow({ event, query, today, isPast }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const { formatTitle, formatSchedule } = useEventFormatters();
   const styles = useStyles();
   const openEvent = useOpenEvent();
   const { firstDate } = getDateSpan(event, useDeviceTimeZone());
   const { year, month, day } = parseDate(firstDate);
+  const dayName = firstDate === today ? t('dates.today') : t(`dates.weekdays.${getWeekday(firstDate)}`);
   const dateColor = isPast ? 'textMuted' : 'accent';
 
   return (
@@ -48,7 +49,7 @@ export function SearchResultRow({ event, query, today, isPast }: Props): ReactEl
           {formatTitle(event)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {formatSchedule(event, formatRelativeDate(firstDate, today))}
+          {formatSchedule(event, dayName)}
         </Text>
         {event.notes !== null && (
           <Text variant="caption" color="textMuted" numberOfLines={1}>

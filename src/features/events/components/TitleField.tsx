@@ -7,6 +7,7 @@ import { FieldError, Text, TextInput } from '@/shared/ui';
 
 type Props = { title: string; error: string | undefined; isNewEvent: boolean; onChange: (title: string) => void };
 
+/** A long title wraps, but it has no line breaks. */
 export function TitleField({ title, error, isNewEvent, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -20,9 +21,11 @@ export function TitleField({ title, error, isNewEvent, onChange }: Props): React
         aria-label={t('events.editor.title')}
         placeholder={t('events.editor.title')}
         autoFocus={needsTitle}
+        multiline
+        submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         value={title}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
         style={[styles.input, error !== undefined && styles.invalid]}
       />
       {error !== undefined && <FieldError message={error} />}
@@ -38,6 +41,6 @@ export function TitleField({ title, error, isNewEvent, onChange }: Props): React
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
-  input: { minHeight: 48, paddingHorizontal: 0, paddingVertical: 6, borderBottomWidth: 2, borderColor: colors.accent },
+  input: { minHeight: 48, paddingHorizontal: 0, paddingVertical: 8, borderBottomWidth: 2, borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
 }));
