@@ -12,14 +12,14 @@ import type { Services } from '@/platform';
 import { type DocumentStore, loadDocumentStore, loadRecordStore, type RecordStore } from './persistence';
 
 export type FeedbackStores = {
-  feedbackDraft: DocumentStore<FeedbackDraft>;
-  feedbackMessages: RecordStore<FeedbackMessage>;
+  draft: DocumentStore<FeedbackDraft>;
+  messages: RecordStore<FeedbackMessage>;
   /** The ISO time at which the server's Retry-After ends, or `null`. */
-  feedbackPause: DocumentStore<string | null>;
+  pausedUntil: DocumentStore<string | null>;
 };
 
 export async function loadFeedbackStores({ storage }: Pick<Services, 'storage'>): Promise<FeedbackStores> {
-  const [feedbackDraft, feedbackMessages, feedbackPause] = await Promise.all([
+  const [draft, messages, pausedUntil] = await Promise.all([
     loadDocumentStore(storage, {
       key: 'feedback-draft',
       version: 1,
@@ -34,5 +34,5 @@ export async function loadFeedbackStores({ storage }: Pick<Services, 'storage'>)
       defaultValue: null,
     }),
   ]);
-  return { feedbackDraft, feedbackMessages, feedbackPause };
+  return { draft, messages, pausedUntil };
 }

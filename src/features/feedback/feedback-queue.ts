@@ -9,6 +9,8 @@ import { createQueueFlusher, type FlusherDependencies, type QueueFlusher } from 
 export type FeedbackQueue = Omit<QueueFlusher, 'cancelRetry'> & {
   /** Resolves with the new message's id once it is stored as queued, without waiting for the first attempt. */
   enqueueMessage: (content: FeedbackContent) => Promise<string>;
+  /** Stores `message` as it is, with its id and position, and flushes. */
+  saveMessage: (message: FeedbackMessage) => Promise<void>;
   /** Flushes now, on reconnect and on return to the foreground. Returns the function that stops this. */
   startAutomaticFlush: () => () => void;
 };
@@ -21,18 +23,16 @@ export function createFeedbackQueue(dependencies: FlusherDependencies & { connec
     if (connectivity.isOnline()) void flushQueue();
   }
 
-  async function enqueueMessage(content: FeedbackContent): Promise<string> {
-    const { records, saveRecords } = stores.feedbackMessages.getState();
-    const message: FeedbackMessage = {
-      ...content,
-      id: createUuid(),
-      state: 'queued',
-      sequence: getNextSequence(records),
-      createdAt: toIsoString(clock.getNow()),
-    };
-    await saveRecords([message]);
+  async function saveMessage(message: FeedbackMessage): Promise<void> {
+    await stores.messages.getState().saveRecords([message]);
     flushIfOnline();
-    return message.id;
+  }
+
+  async function enqueueMessage(content: FeedbackContent): Promise<string> {
+    const id = createUuid();
+    const sequence = getNextSequence(stores.messages.getState().records);
+    await saveMessage({ ...content, id, sequence, state: 'queued', createdAt: toIsoString(clock.getNow()) });
+    return id;
   }
 
   function startAutomaticFlush(): () => void {
@@ -41,5 +41,5 @@ export function createFeedbackQueue(dependencies: FlusherDependencies & { connec
     return () => cleanups.forEach((runCleanup) => runCleanup());
   }
 
-  return { sendingIdStore, flushQueue, enqueueMessage, startAutomaticFlush };
+  return { sendingIdStore, flushQueue, enqueueMessage, saveMessage, startAutomaticFlush };
 }

@@ -1,7 +1,8 @@
 import type { FeatureScreens } from '@/shared/navigation';
-import type { FC } from 'react';
-import type { PropsWithChildren } from 'react';
 
-export const feedbackScreens: FeatureScreens = {};
-export const FeedbackQueueProvider: FC<PropsWithChildren> = ({ children }) => children;
-export const useWaitingFeedbackCount = (): number => 0;
+import { FeedbackScreen } from './screens/FeedbackScreen';
+
+export { FeedbackQueueProvider } from './components/FeedbackQueueProvider';
+export { useWaitingFeedbackCount } from './use-messages';
+
+export const feedbackScreens = { Feedback: FeedbackScreen } satisfies FeatureScreens;

@@ -37,8 +37,7 @@ async function postMessage(client: BackendClient, message: FeedbackMessage): Pro
 }
 
 export function createQueueFlusher({ client, clock, stores }: FlusherDependencies): QueueFlusher {
-  const { feedbackMessages, feedbackPause } = stores;
-  const { saveRecords, removeRecords } = feedbackMessages.getState();
+  const { saveRecords, removeRecords } = stores.messages.getState();
   const sendingIdStore = createStore<string | null>(() => null);
   let runningFlush: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -53,7 +52,7 @@ export function createQueueFlusher({ client, clock, stores }: FlusherDependencie
   }
 
   function findNextMessage(): FeedbackMessage | undefined {
-    return listQueuedMessages(feedbackMessages.getState().records)[0];
+    return listQueuedMessages(stores.messages.getState().records)[0];
   }
 
   async function sendQueuedMessages(): Promise<void> {
@@ -61,7 +60,7 @@ export function createQueueFlusher({ client, clock, stores }: FlusherDependencie
       sendingIdStore.setState(message.id);
       const state = await postMessage(client, message);
       await saveRecords([{ ...message, state }]);
-      await removeRecords(listExcessSentIds(feedbackMessages.getState().records));
+      await removeRecords(listExcessSentIds(stores.messages.getState().records));
       failureCount = 0;
     }
   }
@@ -69,7 +68,7 @@ export function createQueueFlusher({ client, clock, stores }: FlusherDependencie
   async function handleFailure(error: unknown): Promise<void> {
     const retryAfterMs = error instanceof BackendError ? Math.min(error.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS) : 0;
     if (retryAfterMs > 0) {
-      const { updateValue } = feedbackPause.getState();
+      const { updateValue } = stores.pausedUntil.getState();
       // After a failed write, the timer below still waits for `retryAfterMs`.
       await updateValue(() => toIsoString(clock.getNow() + retryAfterMs)).catch(() => undefined);
     }
@@ -79,7 +78,7 @@ export function createQueueFlusher({ client, clock, stores }: FlusherDependencie
 
   async function runFlush(): Promise<void> {
     cancelRetry();
-    const pauseMs = getRemainingPauseMs(feedbackPause.getState().value, clock.getNow());
+    const pauseMs = getRemainingPauseMs(stores.pausedUntil.getState().value, clock.getNow());
     if (pauseMs > 0) scheduleRetry(pauseMs);
     else await sendQueuedMessages().catch(handleFailure);
   }
