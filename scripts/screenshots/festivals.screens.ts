@@ -19,7 +19,11 @@ function captureSheet(
   captureScreen(name, { now: `${date}T12:00+05:30`, ...options }, ({ pressControl, t }) => pressControl(getTitle(t)));
 }
 
-captureScreen('festival-month', { now: '2027-10-10T09:41+05:30', settings: ALL_OBSERVANCES, height: 1500 });
+captureScreen(
+  'festival-month',
+  { now: '2027-10-10T09:41+05:30', settings: ALL_OBSERVANCES, height: 1500 },
+  ({ getControl, t }) => getControl(t('festivals.observances.purnima.label')).waitFor(),
+);
 
 captureScreen('festival-day', { now: '2026-05-20T09:41+05:30' }, ({ page }) =>
   page.getByTestId('day-cell-2026-05-27').click(),

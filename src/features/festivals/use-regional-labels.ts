@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { computeRegionalDate } from '@/domain/almanac/regional';
@@ -23,12 +22,10 @@ export function useRegionalMonthLabel(month: IsoDate): string | null {
   const { t } = useTranslation();
   const tradition = useCalendarTradition();
   const place = useActivePlace();
-  // Deferred like the festivals, so that the grid draws first.
-  const monthStart = useDeferredValue<IsoDate | null>(month, null);
-  if (place === null || monthStart === null) return null;
+  if (place === null) return null;
 
   // A month's name lasts at least a fortnight, so samples ten days apart miss none.
-  const sampleDates = [monthStart, addDays(monthStart, 10), addDays(monthStart, 20), getMonthEnd(monthStart)];
+  const sampleDates = [month, addDays(month, 10), addDays(month, 20), getMonthEnd(month)];
   const regionalDates = sampleDates.map((date) => computeRegionalDate(date, tradition, place));
   return formatRegionalMonths(regionalDates, t);
 }

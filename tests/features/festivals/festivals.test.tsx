@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildLocality } from '@dev/sample-data/places';
 import { findControl, openDay, openFromMore, openTab, pressControl, renderApp, selectOption } from '@tests/support';
@@ -55,6 +55,7 @@ describe('festivals', () => {
   test('are not computed without a place', async () => {
     await renderApp({ place: null });
     await findControl('Republic Day');
+    await act(() => jest.runOnlyPendingTimers());
     expect(screen.queryAllByTestId(/^(festival|observance)-dot$/)).toEqual([]);
   });
 });
@@ -106,7 +107,7 @@ describe('observance settings', () => {
     await openFromMore('Settings');
     await pressControl('Ekadashi', 'switch');
     await openTab('Calendar');
-    expect(screen.queryByText('Putrada Ekadashi')).not.toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Putrada Ekadashi')).not.toBeOnTheScreen());
   });
 
   test('the Vaishnava rule moves the fast', async () => {

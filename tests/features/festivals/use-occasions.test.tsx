@@ -1,21 +1,18 @@
-import { renderHook } from '@testing-library/react-native';
-import { useEffect } from 'react';
+import { act, renderHook } from '@testing-library/react-native';
 
 import { useOccasions } from '@/features/festivals/use-occasions';
 import { loadStores, StoresContext } from '@/stores';
 import { prepareScenario } from '@dev/scenario';
 
-test('commits the first render before it computes the occasions', async () => {
+test('computes the occasions in a later task than the first render', async () => {
   const stores = await loadStores(await prepareScenario({}));
-  const committedDates = [];
+  jest.useFakeTimers();
+  const { result } = await renderHook(() => useOccasions('2027-01-15', 1), {
+    wrapper: ({ children }) => <StoresContext value={stores}>{children}</StoresContext>,
+  });
+  expect(result.current).toBeNull();
 
-  await renderHook(
-    () => {
-      const result = useOccasions('2027-01-15', 1);
-      useEffect(() => void committedDates.push(result && result.occasions.map(({ date }) => date)), [result]);
-    },
-    { wrapper: ({ children }) => <StoresContext value={stores}>{children}</StoresContext> },
-  );
+  await act(() => jest.runOnlyPendingTimers());
 
-  expect(committedDates).toEqual([null, ['2027-01-15']]);
+  expect(result.current.occasions).toMatchObject([{ id: 'makarSankranti' }]);
 });
