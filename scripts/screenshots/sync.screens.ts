@@ -1,44 +1,14 @@
-import type { EventContent, RemoteVersion, SyncLink } from '@/domain/events';
-import { TEST_ACCOUNT_EMAIL } from '@dev/google';
 import type { Seed } from '@dev/sample-data/seed';
+import { CONFLICT_SEEDS, seedUnsyncedEvent } from '@dev/sample-data/sync';
 import type { PreviewApp } from '@e2e/support/preview-app';
 
 import { captureScreen } from './capture';
 
-const BASE_CONTENT: EventContent = {
-  title: 'Dentist',
-  notes: 'Bring the old X-rays and the insurance card.',
-  allDay: false,
-  start: Date.parse('2027-01-15T10:00+05:30'),
-  end: Date.parse('2027-01-15T10:45+05:30'),
-};
-
-const GOOGLE_VERSION: RemoteVersion = {
-  etag: '"2"',
-  content: {
-    title: 'Dentist',
-    notes: 'Bring the new X-rays and the insurance card.',
-    allDay: false,
-    start: Date.parse('2027-01-15T16:30+05:30'),
-    end: Date.parse('2027-01-15T17:15+05:30'),
-  },
-};
-
-function seedUnsyncedEvent(title: string, state: Partial<SyncLink & { isDeleted: boolean }> = {}): Seed {
-  return async ({ events }) => {
-    const fields = { ...BASE_CONTENT, title, reminderMinutes: null, syncEnabled: true };
-    const event = await events.getState().createEvent(fields, { accountEmail: TEST_ACCOUNT_EMAIL });
-    await events.getState().runTransaction(() => ({ savedEvents: [{ ...event, ...state }] }));
-  };
-}
-
 const PENDING_SEEDS = [seedUnsyncedEvent('Dentist'), seedUnsyncedEvent('Pongal lunch')];
-const CONFLICT = { syncState: 'conflict', conflictingVersion: GOOGLE_VERSION } as const;
-const CONFLICT_SEED = seedUnsyncedEvent('Dentist with Amma', CONFLICT);
 
 async function scrollToSection({ page, t }: PreviewApp): Promise<void> {
   await page.getByRole('heading', { name: t('sync.title') }).evaluate((heading) => {
-    heading.parentElement?.parentElement?.scrollBy(0, heading.getBoundingClientRect().top - 120);
+    heading.parentElement?.parentElement?.scrollBy(0, heading.getBoundingClientRect().top - 110);
   });
 }
 
@@ -62,10 +32,13 @@ async function openConflict(app: PreviewApp): Promise<void> {
   await app.page.getByText(app.t('sync.conflict.hint'), { exact: true }).click();
 }
 
-captureScreen('sync-signed-out', { isMainScreen: true }, async (app) => {
+async function openSection(app: PreviewApp): Promise<void> {
   await app.openFromMore('settings');
   await scrollToSection(app);
-});
+}
+
+captureScreen('sync-not-set-up', { isSyncConfigured: false }, openSection);
+captureScreen('sync-signed-out', { isMainScreen: true }, openSection);
 
 captureSignedIn('sync-signed-in', []);
 
@@ -90,7 +63,7 @@ captureSignedIn('sync-sign-in-again', PENDING_SEEDS, () =>
 );
 
 captureSignedIn('sync-unsynced-events', [
-  CONFLICT_SEED,
+  CONFLICT_SEEDS.editedOnBothSides,
   seedUnsyncedEvent('Board meeting', { isRejected: true }),
   seedUnsyncedEvent('Pongal lunch', { accountEmail: 'arjun@example.com' }),
 ]);
@@ -100,21 +73,16 @@ captureScreen('sync-sign-out', {}, async (app) => {
   await app.pressControl(app.t('sync.signOut.action'));
 });
 
-captureScreen('sync-calendar-banner', { seeds: [CONFLICT_SEED] }, async (app) => {
+captureScreen('sync-calendar-banner', { seeds: [CONFLICT_SEEDS.editedOnBothSides] }, async (app) => {
   await signIn(app);
   await app.openTab('calendar');
 });
 
-captureScreen('sync-conflict', { isMainScreen: true, seeds: [CONFLICT_SEED], height: 1000 }, openConflict);
-
 captureScreen(
-  'sync-conflict-deleted-in-google',
-  { seeds: [seedUnsyncedEvent('Dentist with Amma', { syncState: 'conflict', remoteContent: BASE_CONTENT })] },
+  'sync-conflict',
+  { isMainScreen: true, seeds: [CONFLICT_SEEDS.editedOnBothSides], height: 1000 },
   openConflict,
 );
 
-captureScreen(
-  'sync-conflict-deleted-on-phone',
-  { seeds: [seedUnsyncedEvent('Dentist', { ...CONFLICT, isDeleted: true })] },
-  openConflict,
-);
+captureScreen('sync-conflict-deleted-in-google', { seeds: [CONFLICT_SEEDS.deletedInGoogle] }, openConflict);
+captureScreen('sync-conflict-deleted-on-phone', { seeds: [CONFLICT_SEEDS.deletedOnPhone] }, openConflict);

@@ -15,7 +15,7 @@ export function useFieldFormatter(): (content: EventContent, field: ContentField
   function formatSchedule({ allDay, start, end }: EventSchedule): string {
     if (allDay) {
       const dates = start === end ? [start] : [start, end];
-      return `${dates.map((date) => formatDate(date, 'weekdayYear')).join(' – ')}\n${t('sync.conflict.allDay')}`;
+      return `${dates.map((date) => formatDate(date, 'weekdayYear')).join(' – ')}\n${t('events.allDay')}`;
     }
     if (formatDay(start) === formatDay(end)) return `${formatDay(start)}\n${formatTimeRange({ start, end }, timeZone)}`;
     return [start, end].map((instant) => `${formatDay(instant)}, ${formatTime(instant, timeZone)}`).join(' –\n');

@@ -1,6 +1,5 @@
-import { buildGoogleEvent, createSyncFixture, interceptOnce, setUpSyncTests } from '@tests/support/sync';
-
-setUpSyncTests();
+import { buildGoogleEvent, interceptOnce } from '@tests/support/google';
+import { createSyncFixture } from '@tests/support/sync-fixture';
 
 const OTHER_EMAIL = 'arjun@example.com';
 

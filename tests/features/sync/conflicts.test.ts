@@ -1,6 +1,5 @@
-import { createSyncFixture, interceptOnce, setUpSyncTests } from '@tests/support/sync';
-
-setUpSyncTests();
+import { interceptOnce } from '@tests/support/google';
+import { createSyncFixture } from '@tests/support/sync-fixture';
 
 let app;
 let event;

@@ -3,9 +3,8 @@ import { HttpResponse } from 'msw';
 
 import { addDays, HOUR_MS } from '@/domain/time';
 import { buildErrorResponse } from '@dev/google';
-import { buildGoogleEvent, createSyncFixture, loseResponse, setUpSyncTests } from '@tests/support/sync';
-
-setUpSyncTests();
+import { buildGoogleEvent, loseResponse } from '@tests/support/google';
+import { createSyncFixture } from '@tests/support/sync-fixture';
 
 // An event is identified by its notes, which never change, and every write gives it a title that is used only once.
 // `expectedTitles` holds each title until a user who sees it replaces it, deletes it or picks the other version.

@@ -1,9 +1,8 @@
 import { HttpResponse } from 'msw';
 
 import { buildErrorResponse } from '@dev/google';
-import { createSyncFixture, interceptOnce, setUpSyncTests } from '@tests/support/sync';
-
-setUpSyncTests();
+import { interceptOnce } from '@tests/support/google';
+import { createSyncFixture } from '@tests/support/sync-fixture';
 
 let app;
 

@@ -1,7 +1,5 @@
 import { buildTimedSchedule } from '@tests/support/events';
-import { createSyncFixture, setUpSyncTests } from '@tests/support/sync';
-
-setUpSyncTests();
+import { createSyncFixture } from '@tests/support/sync-fixture';
 
 const ALL_DAY_SCHEDULE = { allDay: true, start: '2027-03-05', end: '2027-03-05' };
 

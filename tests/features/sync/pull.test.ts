@@ -3,9 +3,8 @@ import { HttpResponse } from 'msw';
 import { listIntegers } from '@/domain/arrays';
 import { DAY_MS } from '@/domain/time';
 import { buildErrorResponse } from '@dev/google';
-import { buildGoogleEvent, createSyncFixture, interceptOnce, setUpSyncTests } from '@tests/support/sync';
-
-setUpSyncTests();
+import { buildGoogleEvent, interceptOnce } from '@tests/support/google';
+import { createSyncFixture } from '@tests/support/sync-fixture';
 
 let app;
 

@@ -1,8 +1,7 @@
 import { HttpResponse } from 'msw';
 
-import { createSyncFixture, interceptOnce, loseResponse, setUpSyncTests } from '@tests/support/sync';
-
-setUpSyncTests();
+import { interceptOnce, loseResponse } from '@tests/support/google';
+import { createSyncFixture } from '@tests/support/sync-fixture';
 
 let app;
 

@@ -1,6 +1,3 @@
-import { HttpResponse } from 'msw';
-import { setupServer } from 'msw/native';
-
 import { createSyncController } from '@/features/sync/sync-controller';
 import { loadEventsStore } from '@/stores/events';
 import { loadSyncStore } from '@/stores/sync';
@@ -10,42 +7,17 @@ import { createFakeConnectivity } from '@dev/stand-ins/connectivity';
 import { createMemoryStorage } from '@dev/stand-ins/storage';
 
 import { buildEventFields } from './events';
+import { buildGoogleEvent } from './google';
+import { network } from './network';
 
-/** Returns the body of an event that another Google client inserts. */
-export function buildGoogleEvent(overrides = {}) {
-  const start = { dateTime: '2027-01-20T16:00:00+05:30' };
-  const end = { dateTime: '2027-01-20T17:00:00+05:30' };
-  return { summary: 'Team meeting', start, end, ...overrides };
-}
-
-/** Calls `interceptor` for the next request of `operation`, after skipping `skipCount` of them. */
-export function interceptOnce(google, operation, interceptor, { skipCount = 0 } = {}) {
-  let matchCount = 0;
-  google.setInterceptor((request, respond) =>
-    request.operation === operation && matchCount++ === skipCount ? interceptor(respond) : respond(),
-  );
-}
-
-/** Applies the request and drops the connection before the response. */
-export function loseResponse(respond) {
-  respond();
-  return HttpResponse.error();
-}
-
-const server = setupServer();
 let activeController;
 
-/** Registers the Jest hooks that `createSyncFixture` needs. */
-export function setUpSyncTests() {
-  beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
-  afterEach(() => activeController?.cancelRun());
-  afterAll(() => server.close());
-}
+afterEach(() => activeController?.cancelRun());
 
 /** Creates a signed-in sync controller on the real stores and client, without a UI. No sync has run yet. */
 export async function createSyncFixture() {
   const google = createFakeGoogle();
-  server.resetHandlers(...google.handlers);
+  network.resetHandlers(...google.handlers);
   const services = {
     storage: createMemoryStorage(),
     clock: createFakeClock(Date.parse('2027-01-14T09:41+05:30')),
