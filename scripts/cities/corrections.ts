@@ -15,8 +15,32 @@ const CORRECTIONS: Record<string, Correction> = corrections;
 /** GeoNames spells the towns of these countries with macrons, which their residents do not use. */
 const PLAIN_SPELLING_COUNTRY_CODES = ['IN', 'BD', 'LK', 'NP', 'PK'];
 
+/** Model-written. The current names of districts that GeoNames lists under a former or mistyped one. */
+const DISTRICT_NAMES: Record<string, string> = {
+  Ahmadabad: 'Ahmedabad',
+  Ahmadnagar: 'Ahilyanagar',
+  'Bangalore Urban': 'Bengaluru Urban',
+  'Bangalore Rural': 'Bengaluru Rural',
+  Belgaum: 'Belagavi',
+  Ferrukhabad: 'Farrukhabad',
+  Gulbarga: 'Kalaburagi',
+  Haora: 'Howrah',
+  Hugli: 'Hooghly',
+  Mysore: 'Mysuru',
+  Shajahanpur: 'Shahjahanpur',
+  Shimoga: 'Shivamogga',
+  Thoothukkudi: 'Thoothukudi',
+  'Tirunelveli Kattabo': 'Tirunelveli',
+  Tumkur: 'Tumakuru',
+};
+
 function removeDiacritics(text: string): string {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}
+
+function simplifyDistrict(district: string): string {
+  const name = removeDiacritics(district).replace(/^district | (district|division)$/i, '');
+  return DISTRICT_NAMES[name] ?? name;
 }
 
 function simplifyNames(city: SourceCity): SourceCity {
@@ -24,7 +48,7 @@ function simplifyNames(city: SourceCity): SourceCity {
     ...city,
     name: PLAIN_SPELLING_COUNTRY_CODES.includes(city.countryCode) ? removeDiacritics(city.name) : city.name,
     state: city.state.replace(/^Andaman and Nicobar$/, '$& Islands'),
-    district: city.countryCode === 'IN' ? removeDiacritics(city.district).replace(/ district$/i, '') : '',
+    district: city.countryCode === 'IN' ? simplifyDistrict(city.district) : '',
   };
 }
 
