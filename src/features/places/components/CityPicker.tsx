@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { loadCityTable, type Locality } from '@/domain/places';
-import { FullScreenModal } from '@/shared/ui';
+import { Dialog, FullScreenModal } from '@/shared/ui';
 
 import { CitySearch } from './CitySearch';
 import { CoordinatesForm } from './CoordinatesForm';
@@ -14,32 +15,49 @@ type Props = {
   onClose: () => void;
 };
 
+type Step = 'search' | 'form' | 'editedForm' | 'confirmDiscard';
+
 /** Picks a saved place, a bundled city or a location by coordinates. It stores nothing. */
 export function CityPicker({ title, onSelect, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
   const { data: table } = useQuery({ queryKey: ['cityTable'], queryFn: loadCityTable, staleTime: 'static' });
   const [query, setQuery] = useState('');
-  const [isFormOpen, setIsFormOpen] = useState(false);
+  const [step, setStep] = useState<Step>('search');
 
   function selectAndClose(locality: Locality): void {
     onSelect(locality);
     onClose();
   }
 
+  function goBack(): void {
+    if (step === 'search') onClose();
+    else setStep(step === 'editedForm' ? 'confirmDiscard' : 'search');
+  }
+
+  // The search and the form share one modal, because iOS cannot dismiss two stacked modals at once.
   return (
-    <FullScreenModal title={title} onClose={onClose}>
-      <CitySearch
-        table={table}
-        query={query}
-        onChangeQuery={setQuery}
-        onSelect={selectAndClose}
-        onEnterCoordinates={() => setIsFormOpen(true)}
-      />
-      {isFormOpen && table && (
+    <FullScreenModal title={step === 'search' ? title : t('places.coordinates.title')} onClose={goBack}>
+      {step === 'search' || !table ? (
+        <CitySearch
+          table={table}
+          query={query}
+          onChangeQuery={setQuery}
+          onSelect={selectAndClose}
+          onEnterCoordinates={() => setStep('form')}
+        />
+      ) : (
         <CoordinatesForm
           table={table}
           initialName={query.trim()}
+          onEdit={() => setStep('editedForm')}
           onSubmit={selectAndClose}
-          onClose={() => setIsFormOpen(false)}
+        />
+      )}
+      {step === 'confirmDiscard' && (
+        <Dialog
+          title={t('places.coordinates.discardTitle')}
+          actions={[{ label: t('places.coordinates.discard'), variant: 'danger', onPress: () => setStep('search') }]}
+          onCancel={() => setStep('editedForm')}
         />
       )}
     </FullScreenModal>

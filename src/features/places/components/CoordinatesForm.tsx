@@ -11,11 +11,11 @@ import {
   MAX_LOCALITY_NAME_LENGTH,
   suggestTimeZone,
 } from '@/domain/places';
-import { Button, Dialog, FullScreenModal, ScrollBody, Text, TextField } from '@/shared/ui';
+import { Button, ScrollBody, Text, TextField } from '@/shared/ui';
 
 import { TimeZoneField } from './TimeZoneField';
 
-type Props = { table: CityTable; initialName: string; onSubmit: (locality: Locality) => void; onClose: () => void };
+type Props = { table: CityTable; initialName: string; onSubmit: (locality: Locality) => void; onEdit: () => void };
 
 /** The numeric keypad of iOS has no minus sign. */
 const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -26,17 +26,17 @@ const TEXT_FIELDS = [
   { name: 'lon', keyboardType: SIGNED_NUMBER_KEYBOARD },
 ] as const;
 
-export function CoordinatesForm({ table, initialName, onSubmit, onClose }: Props): ReactElement {
+export function CoordinatesForm({ table, initialName, onSubmit, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const [isZonePicked, setIsZonePicked] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, formState, getValues, setValue, handleSubmit } = useForm({
+  const { control, getValues, setValue, handleSubmit } = useForm({
     resolver: zodResolver(customLocalitySchema),
     defaultValues: { name: initialName.slice(0, MAX_LOCALITY_NAME_LENGTH), lat: '', lon: '', timeZone: '' },
   });
   const submitForm = handleSubmit((locality) => onSubmit(locality));
 
-  function updateSuggestedZone(): void {
+  function handleCoordinateChange(): void {
+    onEdit();
     if (!isZonePicked) setValue('timeZone', suggestTimeZone(table, getValues()) ?? '');
   }
 
@@ -46,47 +46,35 @@ export function CoordinatesForm({ table, initialName, onSubmit, onClose }: Props
   }
 
   return (
-    <FullScreenModal
-      title={t('places.coordinates.title')}
-      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-    >
-      <ScrollBody>
-        <Text variant="caption" color="textMuted">
-          {t('places.coordinates.hint')}
-        </Text>
-        {TEXT_FIELDS.map(({ name, ...inputProps }) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            rules={name === 'name' ? undefined : { onChange: updateSuggestedZone }}
-            render={({ field, fieldState }) => (
-              <TextField
-                {...inputProps}
-                ref={field.ref}
-                autoCorrect={false}
-                label={t(`places.coordinates.labels.${name}`)}
-                error={fieldState.error && t(`places.coordinates.errors.${name}`)}
-                value={field.value}
-                onChangeText={field.onChange}
-              />
-            )}
-          />
-        ))}
+    <ScrollBody>
+      <Text variant="caption" color="textMuted">
+        {t('places.coordinates.hint')}
+      </Text>
+      {TEXT_FIELDS.map(({ name, ...inputProps }) => (
         <Controller
+          key={name}
           control={control}
-          name="timeZone"
-          render={({ field }) => <TimeZoneField table={table} value={field.value} onChange={pickZone} />}
+          name={name}
+          rules={{ onChange: name === 'name' ? onEdit : handleCoordinateChange }}
+          render={({ field, fieldState }) => (
+            <TextField
+              {...inputProps}
+              ref={field.ref}
+              autoCorrect={false}
+              label={t(`places.coordinates.labels.${name}`)}
+              error={fieldState.error && t(`places.coordinates.errors.${name}`)}
+              value={field.value}
+              onChangeText={field.onChange}
+            />
+          )}
         />
-        <Button label={t('places.coordinates.submit')} onPress={() => void submitForm()} />
-      </ScrollBody>
-      {isConfirmingDiscard && (
-        <Dialog
-          title={t('places.coordinates.discardTitle')}
-          actions={[{ label: t('places.coordinates.discard'), variant: 'danger', onPress: onClose }]}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </FullScreenModal>
+      ))}
+      <Controller
+        control={control}
+        name="timeZone"
+        render={({ field }) => <TimeZoneField table={table} value={field.value} onChange={pickZone} />}
+      />
+      <Button label={t('places.coordinates.submit')} onPress={() => void submitForm()} />
+    </ScrollBody>
   );
 }

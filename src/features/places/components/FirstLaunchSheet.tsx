@@ -44,7 +44,9 @@ export function FirstLaunchSheet(): ReactElement | null {
     >
       <View style={styles.introduction}>
         <Logo size={48} />
-        <Text color="textMuted">{t('places.firstLaunch.message')}</Text>
+        <Text color="textMuted" style={styles.message}>
+          {t('places.firstLaunch.message')}
+        </Text>
       </View>
       <LanguageGrid value={language} onChange={(value) => void guardWriteInline(updateSettings({ language: value }))} />
       <RowCard>
@@ -58,4 +60,5 @@ export function FirstLaunchSheet(): ReactElement | null {
 
 const styles = StyleSheet.create({
   introduction: { paddingBottom: 4, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  message: { flex: 1 },
 });

@@ -8,17 +8,7 @@ import { CurrentLocationRow } from '@/features/places/components/CurrentLocation
 import { DefaultPlacePicker } from '@/features/places/components/DefaultPlacePicker';
 import { SavedPlaceRow } from '@/features/places/components/SavedPlaceRow';
 import { usePlaceSelection } from '@/features/places/use-places';
-import {
-  BackHeader,
-  Button,
-  EmptyView,
-  RowCard,
-  Screen,
-  ScrollBody,
-  SectionTitle,
-  Text,
-  useWriteGuard,
-} from '@/shared/ui';
+import { BackHeader, Button, EmptyView, RowCard, Screen, ScrollBody, SectionTitle, useWriteGuard } from '@/shared/ui';
 
 export function PlacesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -44,9 +34,6 @@ export function PlacesScreen(): ReactElement {
         ) : (
           <>
             <SectionTitle>{t('places.saved.title')}</SectionTitle>
-            <Text variant="caption" color="textMuted">
-              {t('places.saved.hint')}
-            </Text>
             <View role="radiogroup" aria-label={t('places.defaultPlace')}>
               <RowCard>
                 {savedPlaces.map((place) => (
