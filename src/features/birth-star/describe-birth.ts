@@ -31,6 +31,12 @@ export type BirthDescription = {
   sankrantiTime: string | null;
 };
 
+/** Names each UTC offset in force at `instants`: an unknown time has two when the clocks changed during its range. */
+function formatDetails(birth: Birth, instants: Instant[], formatters: BirthFormatters): string {
+  const offsets = new Set(instants.map((instant) => formatUtcOffset(getUtcOffsetMs(instant, birth.place.timeZone))));
+  return `${formatters.formatBirth(birth)} (${[...offsets].join(', ')})`;
+}
+
 function describeTimedBirth(birth: TimedBirth, t: TFunction, formatters: BirthFormatters): BirthDescription {
   const { siderealMoonLongitude, nakshatraInterval, nearestBoundary, tithiIndex } = computeTimedBirthDetails(birth);
   const { side, distanceMs, isWithinTolerance, adjacentStar } = nearestBoundary;
@@ -82,12 +88,6 @@ function describeUntimedBirth(birth: UntimedBirth, t: TFunction, formatters: Bir
     possibleMoonSignIndices: moonSignSpans.map(({ index }) => index),
     sankrantiTime: sunSignSpans.length > 1 ? formatChangeTimes(sunSignSpans) : null,
   };
-}
-
-/** Names each UTC offset in force at `instants`: an unknown time has two when the clocks changed during its range. */
-function formatDetails(birth: Birth, instants: Instant[], formatters: BirthFormatters): string {
-  const offsets = new Set(instants.map((instant) => formatUtcOffset(getUtcOffsetMs(instant, birth.place.timeZone))));
-  return `${formatters.formatBirth(birth)} (${[...offsets].join(', ')})`;
 }
 
 export function describeBirth(birth: Birth, t: TFunction, formatters: BirthFormatters): BirthDescription {

@@ -27,10 +27,16 @@ export function FamilySection({ date, place }: Props): ReactElement {
   return (
     <>
       <View style={styles.header}>
-        <Text role="heading" variant="heading">
-          {t('birthStar.family.title')}
-        </Text>
-        {profiles.length > 0 && <FamilyHelpButton />}
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading">
+            {t('birthStar.family.title')}
+          </Text>
+          <Text
+            variant="caption"
+            color="textMuted"
+          >{`${t('birthStar.family.tarabalam')} · ${t('birthStar.family.chandrashtama')}`}</Text>
+        </View>
+        <FamilyHelpButton />
       </View>
       {profiles.length > 0 ? (
         <FamilyMembers profiles={profiles} date={date} place={place} />
@@ -76,12 +82,6 @@ function FamilyMembers({ profiles, date, place }: Props & { profiles: readonly B
 }
 
 const styles = StyleSheet.create({
-  // The help button's 44 px target overlaps the gaps around the heading.
-  header: {
-    minHeight: 44,
-    marginBottom: -12,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  header: { marginTop: 8, marginBottom: -4, flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
 });

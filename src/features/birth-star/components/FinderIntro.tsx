@@ -1,10 +1,11 @@
+import CrescentIcon from '@material-symbols/svg-400/rounded/bedtime-fill.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { computeBirthStar } from '@/domain/almanac';
 import { useNow } from '@/platform';
-import { Text } from '@/shared/ui';
+import { Icon, Text } from '@/shared/ui';
 
 import { HeroCard } from './HeroCard';
 import { StarRing } from './StarRing';
@@ -21,7 +22,9 @@ export function FinderIntro(): ReactElement {
         nakshatraIndex={nakshatraIndex}
         moonSignIndices={[moonSignIndex]}
         siderealMoonLongitude={siderealMoonLongitude}
-      />
+      >
+        <Icon source={CrescentIcon} size={32} color="moonIlluminated" />
+      </StarRing>
       <Text weight="medium" color="onHero" style={styles.text}>
         {t('birthStar.form.intro')}
       </Text>

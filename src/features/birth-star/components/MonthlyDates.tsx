@@ -24,10 +24,10 @@ export function MonthlyDates({ dates }: { dates: readonly IsoDate[] }): ReactEle
           onPress={() => navigation.navigate('Day', { date })}
           style={styles.tile}
         >
-          <Text variant="heading" color="moon">
+          <Text weight="semibold" color="moon">
             {formatDate(date, 'dayMonth')}
           </Text>
-          <Text variant="caption" color="moon">
+          <Text variant="small" color="moon">
             {`${t(`dates.weekdaysShort.${getWeekday(date)}`)} · ${parseDate(date).year}`}
           </Text>
         </Touchable>

@@ -1,6 +1,6 @@
 import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
 import EditIcon from '@material-symbols/svg-400/rounded/edit.svg';
-import EditCalendarIcon from '@material-symbols/svg-400/rounded/edit_calendar.svg';
+import PersonIcon from '@material-symbols/svg-400/rounded/person.svg';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,9 @@ import { useStores } from '@/stores';
 import { ActionRow } from './ActionRow';
 import { LabelSheet } from './LabelSheet';
 
-export function ProfileActions({ profile }: { profile: BirthStarProfile }): ReactElement {
+type Props = { profile: BirthStarProfile; onChangeDetails: () => void };
+
+export function ProfileActions({ profile, onChangeDetails }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { birthStarProfiles } = useStores();
@@ -35,12 +37,8 @@ export function ProfileActions({ profile }: { profile: BirthStarProfile }): Reac
   return (
     <>
       <RowCard>
-        <ActionRow icon={EditIcon} title={t('birthStar.profiles.rename')} onPress={() => setIsRenaming(true)} />
-        <ActionRow
-          icon={EditCalendarIcon}
-          title={t('birthStar.result.changeDetails')}
-          onPress={() => navigation.navigate('BirthStarForm', { birth: profile, profileId: profile.id })}
-        />
+        <ActionRow icon={PersonIcon} title={t('birthStar.profiles.rename')} onPress={() => setIsRenaming(true)} />
+        <ActionRow icon={EditIcon} title={t('birthStar.result.changeDetails')} onPress={onChangeDetails} />
         <ActionRow icon={DeleteIcon} title={t('common.delete')} color="danger" onPress={() => void deleteProfile()} />
       </RowCard>
       {isRenaming && (

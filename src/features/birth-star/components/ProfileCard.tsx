@@ -12,6 +12,9 @@ import { StarRing } from './StarRing';
 
 type Props = PropsWithChildren<{ profile: BirthStarProfile; caption?: string }>;
 
+/** The first character with the combining marks that follow it, such as an Indic vowel sign. */
+const FIRST_LETTER = /^.\p{M}*/u;
+
 /** A profile's label and stored star, which open its result, above `children`. */
 export function ProfileCard({ profile, caption, children }: Props): ReactElement {
   const { formatStar } = useBirthFormatters();
@@ -28,11 +31,15 @@ export function ProfileCard({ profile, caption, children }: Props): ReactElement
       >
         <HeroCard style={styles.thumbnail}>
           <StarRing
-            size={38}
+            size={42}
             nakshatraIndex={nakshatraIndex}
             moonSignIndices={moonSignIndex === null ? [] : [moonSignIndex]}
             siderealMoonLongitude={null}
-          />
+          >
+            <Text weight="semibold" color="onHero">
+              {FIRST_LETTER.exec(label)?.[0].toUpperCase()}
+            </Text>
+          </StarRing>
         </HeroCard>
         <View style={styles.texts}>
           <Text weight="semibold">{label}</Text>
@@ -55,6 +62,6 @@ export function ProfileCard({ profile, caption, children }: Props): ReactElement
 const styles = StyleSheet.create({
   card: { padding: 12, gap: 8 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  thumbnail: { padding: 4, borderRadius: 23 },
+  thumbnail: { padding: 3, borderRadius: 24 },
   texts: { flex: 1 },
 });

@@ -54,12 +54,15 @@ function UpcomingDates({ result: { starName, upcomingDates }, profile }: Props):
   }
 
   const { birthdays, monthlyDates } = upcomingDates;
+  const rule = birthdays[0]?.rule;
   return (
     <>
       {birthdays.map((birthday) => (
         <StarBirthdayCard key={birthday.sunSignIndex} birthday={birthday} profile={profile} />
       ))}
-      {birthdays[0] && <Footnote>{t(`birthStar.rules.${birthdays[0].rule}.description`)}</Footnote>}
+      {rule && (
+        <Footnote>{`${t(`birthStar.rules.${rule}.name`)}: ${t(`birthStar.rules.${rule}.description`)}`}</Footnote>
+      )}
       {monthlyDates.length > 0 && (
         <>
           <SectionTitle>{t('birthStar.birthday.monthly', { star: starName })}</SectionTitle>

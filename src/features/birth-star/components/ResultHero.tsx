@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BirthResult } from '@/features/birth-star/use-birth-result';
-import { CompactView, Text } from '@/shared/ui';
+import { Text } from '@/shared/ui';
 
 import { HeroCard } from './HeroCard';
 import { StarRing } from './StarRing';
@@ -16,17 +16,17 @@ const MAX_DISPLAY_NAME_LENGTH = 7;
 export function ResultHero({ result }: { result: BirthResult }): ReactElement {
   const { t } = useTranslation();
   const { birth, details, possibleMoonSignIndices, siderealMoonLongitude, starName } = result;
+  const nameWords = starName.split(' ');
 
   return (
     <HeroCard style={styles.card}>
-      <View>
-        <StarRing
-          size={RING_SIZE}
-          nakshatraIndex={birth.nakshatraIndex}
-          moonSignIndices={possibleMoonSignIndices}
-          siderealMoonLongitude={siderealMoonLongitude}
-        />
-        <CompactView style={[StyleSheet.absoluteFill, styles.labels]}>
+      <StarRing
+        size={RING_SIZE}
+        nakshatraIndex={birth.nakshatraIndex}
+        moonSignIndices={possibleMoonSignIndices}
+        siderealMoonLongitude={siderealMoonLongitude}
+      >
+        <View style={styles.labels}>
           <Text variant="caption" color="textMuted" align="center">
             {t('birthStar.result.position', { index: birth.nakshatraIndex })}
           </Text>
@@ -35,16 +35,16 @@ export function ResultHero({ result }: { result: BirthResult }): ReactElement {
             variant={starName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
             color="onHero"
             align="center"
-            numberOfLines={starName.split(' ').length}
+            numberOfLines={nameWords.length}
             adjustsFontSizeToFit
           >
-            {starName}
+            {nameWords.join('\n')}
           </Text>
           <Text weight="semibold" color="sunText" align="center">
             {birth.pada === null ? t('birthStar.result.padaUnknown') : t('birthStar.pada', { pada: birth.pada })}
           </Text>
-        </CompactView>
-      </View>
+        </View>
+      </StarRing>
       <Text variant="caption" align="center">
         {details}
       </Text>
@@ -53,6 +53,6 @@ export function ResultHero({ result }: { result: BirthResult }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 12, alignItems: 'center', gap: 4 },
-  labels: { paddingHorizontal: 36, justifyContent: 'center' },
+  card: { paddingTop: 12, alignItems: 'center', gap: 6 },
+  labels: { width: '72%' },
 });

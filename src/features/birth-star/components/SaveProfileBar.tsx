@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import type { Birth } from '@/domain/birth-star';
 import { useSaveProfile } from '@/features/birth-star/use-profiles';
 import { useAppNavigation } from '@/shared/navigation';
-import { PAGE_MARGIN } from '@/shared/theme';
+import { createThemedStyles, PAGE_MARGIN } from '@/shared/theme';
 import { Button } from '@/shared/ui';
 
 import { LabelSheet } from './LabelSheet';
@@ -14,6 +14,7 @@ import { LabelSheet } from './LabelSheet';
 /** Asks for a label, saves `birth` as a profile and opens the list. */
 export function SaveProfileBar({ birth }: { birth: Birth }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const saveProfile = useSaveProfile();
   // The id is fixed before the first attempt, so a repeated submission replaces the record instead of adding one.
@@ -40,6 +41,6 @@ export function SaveProfileBar({ birth }: { birth: Birth }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 8 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  bar: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 8, borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -1,16 +1,18 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { listIntegers } from '@/domain/arrays';
 import { useColors } from '@/shared/theme';
+import { CompactView } from '@/shared/ui';
 
-type Props = {
+type Props = PropsWithChildren<{
   size: number;
   nakshatraIndex: number;
   moonSignIndices: readonly number[];
   /** `null` omits the Moon. */
   siderealMoonLongitude: number | null;
-};
+}>;
 
 /** Lengths are in the units of the view box, whose origin is the centre of the ring. */
 type Band = { partCount: number; radius: number; width: number };
@@ -39,35 +41,48 @@ function buildArcs({ partCount, radius }: Band, indices: readonly number[]): str
     .join('');
 }
 
-/** The 27 nakshatras around the 12 signs, with the Moon at its longitude. */
-export function StarRing({ size, nakshatraIndex, moonSignIndices, siderealMoonLongitude }: Props): ReactElement {
+/** The 27 nakshatras around the 12 signs, with the Moon at its longitude and `children` in the centre. */
+export function StarRing({
+  size,
+  nakshatraIndex,
+  moonSignIndices,
+  siderealMoonLongitude,
+  children,
+}: Props): ReactElement {
   const colors = useColors();
   const moon = siderealMoonLongitude === null ? null : getPoint(siderealMoonLongitude, STAR_BAND.radius);
 
   return (
-    <Svg width={size} height={size} viewBox={VIEW_BOX} fill="none">
-      {[STAR_BAND, SIGN_BAND].map((band) => (
-        <Path
-          key={band.partCount}
-          d={buildArcs(band, listIntegers(1, band.partCount))}
-          stroke={colors.onHero}
-          strokeOpacity={0.15}
-          strokeWidth={band.width}
-        />
-      ))}
-      <Path d={buildArcs(STAR_BAND, [nakshatraIndex])} stroke={colors.sun} strokeWidth={SELECTED_STAR_WIDTH} />
-      <Path d={buildArcs(SIGN_BAND, moonSignIndices)} stroke={colors.moon} strokeWidth={SIGN_BAND.width} />
-      {moon && (
-        <Circle
-          testID="ring-moon"
-          cx={moon.x}
-          cy={moon.y}
-          r={MOON_RADIUS}
-          fill={colors.moonIlluminated}
-          stroke={colors.heroBackground}
-          strokeWidth={2}
-        />
-      )}
-    </Svg>
+    <CompactView style={[styles.ring, { width: size, height: size }]}>
+      <Svg width={size} height={size} viewBox={VIEW_BOX} fill="none" style={StyleSheet.absoluteFill}>
+        {[STAR_BAND, SIGN_BAND].map((band) => (
+          <Path
+            key={band.partCount}
+            d={buildArcs(band, listIntegers(1, band.partCount))}
+            stroke={colors.onHero}
+            strokeOpacity={0.15}
+            strokeWidth={band.width}
+          />
+        ))}
+        <Path d={buildArcs(STAR_BAND, [nakshatraIndex])} stroke={colors.sun} strokeWidth={SELECTED_STAR_WIDTH} />
+        <Path d={buildArcs(SIGN_BAND, moonSignIndices)} stroke={colors.moon} strokeWidth={SIGN_BAND.width} />
+        {moon && (
+          <Circle
+            testID="ring-moon"
+            cx={moon.x}
+            cy={moon.y}
+            r={MOON_RADIUS}
+            fill={colors.moonIlluminated}
+            stroke={colors.heroBackground}
+            strokeWidth={2}
+          />
+        )}
+      </Svg>
+      {children}
+    </CompactView>
   );
 }
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -7,6 +7,9 @@ import { useBirthFormatters } from '@/features/birth-star/use-birth-formatters';
 import { createThemedStyles, RADIUS } from '@/shared/theme';
 import { Text } from '@/shared/ui';
 
+/** The northern and southern lists have no syllable of this star in common. */
+const SHRAVANA_INDEX = 22;
+
 /** The star's four naming syllables. That of the birth pada is filled, and names the pada to a screen reader. */
 export function SyllableList({ birth: { nakshatraIndex, pada } }: { birth: Birth }): ReactElement {
   const { t } = useTranslation();
@@ -14,27 +17,34 @@ export function SyllableList({ birth: { nakshatraIndex, pada } }: { birth: Birth
   const styles = useStyles();
 
   return (
-    <View style={styles.list}>
-      {getSyllables(nakshatraIndex).map((syllable, syllableIndex) => {
-        const isMarked = syllableIndex + 1 === pada;
-        return (
-          <View
-            key={syllableIndex}
-            accessible
-            aria-label={isMarked ? `${syllable}, ${t('birthStar.pada', { pada })}` : syllable}
-            style={[styles.pill, isMarked && styles.markedPill]}
-          >
-            <Text
-              weight={isMarked ? 'semibold' : 'regular'}
-              color={isMarked ? 'background' : 'textMuted'}
-              align="center"
+    <>
+      <View style={styles.list}>
+        {getSyllables(nakshatraIndex).map((syllable, syllableIndex) => {
+          const isMarked = syllableIndex + 1 === pada;
+          return (
+            <View
+              key={syllableIndex}
+              accessible
+              aria-label={isMarked ? `${syllable}, ${t('birthStar.pada', { pada })}` : syllable}
+              style={[styles.pill, isMarked && styles.markedPill]}
             >
-              {syllable}
-            </Text>
-          </View>
-        );
-      })}
-    </View>
+              <Text
+                weight={isMarked ? 'semibold' : 'regular'}
+                color={isMarked ? 'background' : 'textMuted'}
+                align="center"
+              >
+                {syllable}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+      {nakshatraIndex === SHRAVANA_INDEX && (
+        <Text variant="caption" color="textMuted" align="right">
+          {t('birthStar.result.shravanaVariant')}
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import AddIcon from '@material-symbols/svg-400/rounded/add.svg';
-import FamilyStarIcon from '@material-symbols/svg-400/rounded/family_star.svg';
+import StarIcon from '@material-symbols/svg-400/rounded/star_shine.svg';
 import WarningIcon from '@material-symbols/svg-400/rounded/warning.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ export function BirthStarProfilesScreen({ navigation }: ScreenProps<'BirthStarPr
         }
         ListEmptyComponent={
           <EmptyView
-            icon={FamilyStarIcon}
+            icon={StarIcon}
             tone="moon"
             title={t('birthStar.profiles.emptyTitle')}
             message={t('birthStar.profiles.emptyMessage')}

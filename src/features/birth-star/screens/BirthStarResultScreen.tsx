@@ -1,3 +1,4 @@
+import EditIcon from '@material-symbols/svg-400/rounded/edit.svg';
 import ShareIcon from '@material-symbols/svg-400/rounded/share.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,11 @@ export function BirthStarResultScreen({ navigation, route }: ScreenProps<'BirthS
   const result = useBirthResult(birth);
   const title = profile?.label ?? t('names.terms.birthStar');
 
+  function changeDetails(): void {
+    if (profile) navigation.navigate('BirthStarForm', { birth, profileId: profile.id });
+    else navigation.popTo('BirthStarForm', { birth });
+  }
+
   function shareResult(): void {
     void shareSheet.shareText(buildShareText(title, result, t, formatters));
   }
@@ -32,19 +38,22 @@ export function BirthStarResultScreen({ navigation, route }: ScreenProps<'BirthS
     <Screen>
       <BackHeader
         title={title}
-        right={<IconButton icon={ShareIcon} accessibilityLabel={t('common.share')} onPress={shareResult} />}
+        right={
+          <>
+            {profile && (
+              <IconButton icon={EditIcon} size={24} accessibilityLabel={t('common.edit')} onPress={changeDetails} />
+            )}
+            <IconButton icon={ShareIcon} size={24} accessibilityLabel={t('common.share')} onPress={shareResult} />
+          </>
+        }
       />
       <ScrollBody>
         <ResultHero result={result} />
         <ResultDetails result={result} profile={profile} />
         {profile ? (
-          <ProfileActions profile={profile} />
+          <ProfileActions profile={profile} onChangeDetails={changeDetails} />
         ) : (
-          <Button
-            variant="text"
-            label={t('birthStar.result.changeDetails')}
-            onPress={() => navigation.popTo('BirthStarForm', { birth })}
-          />
+          <Button variant="text" label={t('birthStar.result.changeDetails')} onPress={changeDetails} />
         )}
       </ScrollBody>
       {!profile && <SaveProfileBar birth={birth} />}
