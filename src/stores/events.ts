@@ -9,6 +9,7 @@ import {
   type CalendarEvent,
   createEventFieldsSchema,
   createEventIndex,
+  type EventChanges,
   type EventFields,
   type EventQueries,
   type RunTransaction,
@@ -48,16 +49,24 @@ export async function loadEventsStore({ storage, clock }: Pick<Services, 'storag
   const runExclusively = pLimit(1);
 
   return createStore<EventsState>((set) => {
+    function publishChanges(changes: EventChanges): void {
+      index.applyChanges(changes);
+      set({ events: { ...index.queries } });
+    }
+
     const runTransaction: RunTransaction = (computeChanges) =>
       runExclusively(async () => {
         const changes = computeChanges(index.queries, { now: clock.getNow(), createId: createUuid });
         const { savedEvents = [], removedIds = [] } = changes;
-        if (savedEvents.length === 0 && removedIds.length === 0) return changes;
-
-        if (savedEvents.length > 0) await collection.writeRecords(savedEvents);
-        if (removedIds.length > 0) await collection.removeRecords(removedIds);
-        index.applyChanges(changes);
-        set({ events: { ...index.queries } });
+        // Each write is published on its own, so that the state matches the storage when only the second one fails.
+        if (savedEvents.length > 0) {
+          await collection.writeRecords(savedEvents);
+          publishChanges({ savedEvents });
+        }
+        if (removedIds.length > 0) {
+          await collection.removeRecords(removedIds);
+          publishChanges({ removedIds });
+        }
         return changes;
       });
 

@@ -75,6 +75,17 @@ test('keeps the previous syncToken when a page cannot be stored', async () => {
   expect(app.getSettings().syncToken).toBeNull();
 });
 
+test('does not import an event twice when only the removals of its page fail', async () => {
+  app.calendar.deleteEvent((await app.importEvent()).remoteId);
+  jest.spyOn(app.storage, 'removeMany').mockRejectedValueOnce(new Error('storage write failed'));
+  await app.importEvent({ summary: 'Review' });
+
+  await app.runSync();
+  await app.restartApp();
+
+  expect(app.listEvents()).toMatchObject([{ title: 'Review' }]);
+});
+
 describe('after a failure on page 2', () => {
   beforeEach(async () => {
     listIntegers(1, 260).forEach((number) =>
