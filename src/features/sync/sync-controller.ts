@@ -25,7 +25,7 @@ export function createSyncController(dependencies: SyncDependencies): SyncContro
     const previousEmail = getAccountEmail();
     scheduler.status.setState(IDLE_STATUS);
     if (googleAccountEmail === previousEmail) return;
-    // The sync token is discarded first: it must never outlive the imported events that it stands for.
+    // syncToken is discarded first: an incremental listing would not return the removed events.
     await syncStore.getState().updateValue(() => ({ ...SIGNED_OUT_SYNC_SETTINGS, googleAccountEmail }));
     if (previousEmail !== null) await runTransaction((events) => removeImportedEvents(events, previousEmail));
   }

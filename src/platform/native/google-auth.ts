@@ -24,7 +24,6 @@ function buildConfiguration(clientId: string): AuthConfiguration {
     redirectUrl: `${reversedClientId}:/oauth2redirect`,
     scopes: [CALENDAR_SCOPE, 'openid', 'email'],
     usePKCE: true,
-    additionalParameters: { prompt: 'select_account' },
     connectionTimeoutSeconds: TIMEOUT_SECONDS,
     serviceConfiguration: {
       authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
@@ -70,7 +69,7 @@ export function createNativeGoogleAuth(clientId: string): GoogleAuth {
 
   async function signIn(): Promise<SignInResult> {
     try {
-      const result = await authorize(configuration);
+      const result = await authorize({ ...configuration, additionalParameters: { prompt: 'select_account' } });
       if (!result.scopes.includes(CALENDAR_SCOPE)) return { status: 'scopeDenied' };
       const { email } = jwtDecode<{ email: string }>(result.idToken);
       await storeTokens(email, result);
