@@ -23,5 +23,5 @@ export function Chip({ onPress, accessibilityLabel, ...badgeProps }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1 },
+  chip: { flexShrink: 1, paddingVertical: 6 },
 });
