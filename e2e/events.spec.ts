@@ -1,12 +1,13 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { seedSampleEvents } from '@dev/sample-data/events';
 
 import { launchPreview } from './support/preview-app';
 import { test } from './support/test';
 
-// The preview shows its panel beside the phone in a wide window.
-test.use({ viewport: { width: 1100, height: 900 }, isMobile: false });
+function listScheduledTitles(page: Page): Promise<string[]> {
+  return page.evaluate(() => window.standIns.notifier.store.getState().scheduled.map(({ title }) => title));
+}
 
 test('a reminder survives a restart and opens its day', async ({ page }) => {
   const { getControl, pickTime, pressControl } = await launchPreview(page);
@@ -19,26 +20,43 @@ test('a reminder survives a restart and opens its day', async ({ page }) => {
   await pressControl('30 minutes before', 'radio');
   await pressControl('Apply');
   await pressControl('Save');
-  await expect(page.getByText('Due 2027-01-15 09:30')).toBeVisible();
+  await expect(getControl('Dentist')).toBeVisible();
 
   await page.reload();
-  await pressControl('Fire');
-  await pressControl('Tap');
+  await expect.poll(() => listScheduledTitles(page)).toEqual(['Dentist']);
+  await page.evaluate(() => {
+    const { notifier } = window.standIns;
+    notifier.fireDueNotifications(Date.parse('2027-01-15T09:30+05:30'));
+    notifier.store.getState().delivered.forEach(({ id }) => notifier.tapNotification(id));
+  });
 
   await expect(getControl('Dentist')).toHaveAccessibleName('Dentist, 10:00 – 11:00 AM, Reminder on');
 });
 
 test('an event found by its notes can be deleted with its reminder', async ({ page }) => {
   const { pressControl } = await launchPreview(page, { seeds: [seedSampleEvents] });
-  const scheduledReminder = page.getByText('Due 2027-01-21 20:40');
-  await expect(scheduledReminder).toBeVisible();
+  await expect.poll(() => listScheduledTitles(page)).toContain('Train to Madurai');
 
   await pressControl('Search events');
   await page.getByRole('searchbox').fill('egmore');
   await pressControl('Train to Madurai');
   await pressControl('Delete event');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await pressControl('Delete');
 
   await expect(page.getByText('No events found')).toBeVisible();
-  await expect(scheduledReminder).toBeHidden();
+  await expect.poll(() => listScheduledTitles(page)).not.toContain('Train to Madurai');
+});
+
+test.describe('preview panel', () => {
+  test.use({ viewport: { width: 1100, height: 900 }, isMobile: false });
+
+  test('fires a reminder and opens its day', async ({ page }) => {
+    await page.goto('/');
+    await page.getByText('Load sample data').click();
+    const notificationRow = page.locator('#panel .row', { hasText: 'Train to Madurai' });
+    await notificationRow.getByText('Fire').click();
+    await notificationRow.getByText('Tap').click();
+
+    await expect(page.getByRole('button', { name: /^Train to Madurai.*Reminder on$/ })).toBeVisible();
+  });
 });

@@ -49,6 +49,10 @@ captureScreen('event-editor-all-day', { seeds }, ({ pressControl }) => pressCont
 captureScreen('event-editor-new', {}, ({ pressControl, t }) => pressControl(t('calendar.addEvent')));
 captureScreen('event-editor-synced', {}, openSyncedEvent);
 
+captureScreen('event-editor-long-title', {}, (app) =>
+  startNewEvent(app, 'Satyanarayana puja and housewarming lunch at Lakshmi aunty’s new flat in Besant Nagar'),
+);
+
 captureScreen('event-editor-invalid', {}, async ({ pressControl, pickTime, t }) => {
   await pressControl(t('calendar.addEvent'));
   await pressControl(t('events.editor.end.time'));

@@ -47,9 +47,16 @@ describe('schedule', () => {
     await renderApp();
     await openDay('2027-01-20');
     await startNewEvent('Dentist');
-    expect(await findControl('Start date')).toHaveTextContent('Wed, 20 Jan 2027');
+    expect(await findControl('Start date')).toHaveTextContent('Wed, 20 Jan');
     await saveEvent();
     expect(await findControl('Dentist')).toHaveAccessibleName('Dentist, 9:00 – 10:00 AM');
+  });
+
+  it('shows the year of a date outside the current year', async () => {
+    await renderApp();
+    await openDay('2026-12-30');
+    await pressControl('Add event');
+    expect(await findControl('Start date')).toHaveTextContent('Wed, 30 Dec 2026');
   });
 
   it('keeps the duration when the start moves', async () => {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getBoundaryDate, type ScheduleBoundary, setBoundaryDate, setBoundaryTime } from '@/domain/event-editing';
 import type { EventSchedule } from '@/domain/events';
-import { toLocalTime } from '@/domain/time';
-import { useDeviceTimeZone, useServices } from '@/platform';
+import { parseDate, toLocalTime } from '@/domain/time';
+import { useDeviceTimeZone, useServices, useToday } from '@/platform';
 import { useFormatters } from '@/shared/i18n';
 import { Chip, DateSheet, FieldError, Text } from '@/shared/ui';
 
@@ -24,8 +24,10 @@ export function BoundaryRow({ boundary, schedule, error, onChange }: Props): Rea
   const { formatDate, formatTime } = useFormatters();
   const { TimePicker } = useServices();
   const timeZone = useDeviceTimeZone();
+  const today = useToday();
   const [activePicker, setActivePicker] = useState<Picker | null>(null);
   const date = getBoundaryDate(schedule, boundary, timeZone);
+  const isCurrentYear = parseDate(date).year === parseDate(today).year;
 
   function renderChip(picker: Picker, label: string): ReactElement {
     return (
@@ -43,7 +45,7 @@ export function BoundaryRow({ boundary, schedule, error, onChange }: Props): Rea
       <View style={styles.row}>
         <Text weight="medium">{t(`events.editor.${boundary}.label`)}</Text>
         <View style={styles.chips}>
-          {renderChip('date', formatDate(date, 'weekdayYear'))}
+          {renderChip('date', formatDate(date, isCurrentYear ? 'weekday' : 'weekdayYear'))}
           {!schedule.allDay && renderChip('time', formatTime(schedule[boundary], timeZone))}
         </View>
       </View>
