@@ -1,4 +1,5 @@
 export * from './almanac-day';
+export { toRadians } from './angles';
 export * from './birth-star';
 export * from './civil-dates';
 export * from './day-elements';

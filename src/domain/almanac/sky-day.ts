@@ -1,13 +1,12 @@
 import { listIntegers } from '@/domain/arrays';
 import type { GeoLocation } from '@/domain/places';
-import { getCivilDay, type Instant, type Interval } from '@/domain/time';
+import { getCivilDay, type Instant, type Interval, type IsoDate } from '@/domain/time';
 
 import { cacheByDay } from './day-cache';
 import { computeElongation, computeIlluminatedFraction, computeSkyPosition, type SkyBody } from './ephemeris';
-import type { SkyEventTime } from './horizon';
+import { getEventBody, type SkyEventTime } from './horizon';
 import { getLocalNoon } from './rise-set';
 import { listSkyEvents } from './sky-events';
-import { listSkyNotes, type SkyNote } from './sky-notes';
 
 export type AltitudeSample = { instant: Instant; altitude: number };
 
@@ -18,32 +17,31 @@ export type MoonPhase = { illuminatedFraction: number; isWaxing: boolean };
 export type SkyDay = Readonly<{
   civilDay: Interval;
   events: readonly SkyEventTime[];
-  notes: readonly SkyNote[];
   altitudeCurves: Record<SkyBody, readonly AltitudeSample[]>;
-  /** At local noon. */
-  moonPhase: MoonPhase;
 }>;
 
 const CURVE_STEP_COUNT = 48;
 
-function sampleAltitudes(body: SkyBody, { start, end }: Interval, place: GeoLocation): AltitudeSample[] {
-  return listIntegers(0, CURVE_STEP_COUNT).map((stepIndex) => {
-    const instant = start + ((end - start) * stepIndex) / CURVE_STEP_COUNT;
-    return { instant, altitude: computeSkyPosition(body, instant, place).altitude };
-  });
+/** Includes each rise and set, so that the curve meets the horizon exactly there. */
+function sampleAltitudes(body: SkyBody, date: IsoDate, place: GeoLocation): AltitudeSample[] {
+  const { start, end } = getCivilDay(date, place.timeZone);
+  const steps = listIntegers(0, CURVE_STEP_COUNT)
+    .map((stepIndex) => start + ((end - start) * stepIndex) / CURVE_STEP_COUNT)
+    .map((instant) => ({ instant, altitude: computeSkyPosition(body, instant, place).altitude }));
+  const crossings = listSkyEvents(date, place)
+    .filter(({ event }) => getEventBody(event) === body)
+    .map(({ instant }) => ({ instant, altitude: 0 }));
+  return [...steps, ...crossings].sort((first, second) => first.instant - second.instant);
 }
 
-export function computeMoonPhase(instant: Instant): MoonPhase {
-  return { illuminatedFraction: computeIlluminatedFraction(instant), isWaxing: computeElongation(instant) < 180 };
+/** Returns the phase at local noon. */
+export function computeMoonPhase(date: IsoDate, place: GeoLocation): MoonPhase {
+  const noon = getLocalNoon(date, place);
+  return { illuminatedFraction: computeIlluminatedFraction(noon), isWaxing: computeElongation(noon) < 180 };
 }
 
-export const computeSkyDay = cacheByDay((date, place): SkyDay => {
-  const civilDay = getCivilDay(date, place.timeZone);
-  return {
-    civilDay,
-    events: listSkyEvents(date, place),
-    notes: listSkyNotes(date, place),
-    altitudeCurves: { sun: sampleAltitudes('sun', civilDay, place), moon: sampleAltitudes('moon', civilDay, place) },
-    moonPhase: computeMoonPhase(getLocalNoon(date, place)),
-  };
-});
+export const computeSkyDay = cacheByDay((date, place): SkyDay => ({
+  civilDay: getCivilDay(date, place.timeZone),
+  events: listSkyEvents(date, place),
+  altitudeCurves: { sun: sampleAltitudes('sun', date, place), moon: sampleAltitudes('moon', date, place) },
+}));

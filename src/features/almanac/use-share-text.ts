@@ -33,7 +33,7 @@ export function useShareText(date: IsoDate, place: NamedLocation): string {
   );
   const paragraphs = [
     [formatDate(date, 'full'), regionalDate, `${placeName} (${zoneName})`].filter(Boolean),
-    skyTimes.map(formatFact),
+    [...skyTimes.sun, ...skyTimes.moon].map(formatFact),
     [facts.tithi, facts.nakshatra, facts.yoga, facts.karana, facts.moonSign].map(formatFact),
     (abhijit ? [...kalamFacts, facts.abhijit] : kalamFacts).map(formatFact),
   ];

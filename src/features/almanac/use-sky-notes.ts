@@ -4,9 +4,7 @@ import { listSkyNotes } from '@/domain/almanac';
 import type { NamedLocation } from '@/domain/places';
 import { DAY_MS, getCivilDay, type IsoDate } from '@/domain/time';
 import { usePlaceName } from '@/features/places';
-import { useFormatters } from '@/shared/i18n';
-
-import { useForeignZoneName } from './use-foreign-zone-name';
+import { useForeignZoneName, useFormatters } from '@/shared/i18n';
 
 /** Returns what a reader needs to interpret the day's times: missing events, a clock change and a foreign zone. */
 export function useSkyNotes(date: IsoDate, place: NamedLocation): string[] {

@@ -52,8 +52,8 @@ export function DateBar({ date, onDateChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: PAGE_MARGIN, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  // The minimum width keeps the Next arrow under the finger while the date's width changes.
-  stepper: { minWidth: 236, flexShrink: 1, marginLeft: -14, marginRight: -8 },
+  bar: { paddingHorizontal: PAGE_MARGIN, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  // The minimum width keeps the chip on the same line while the date's width changes.
+  stepper: { minWidth: 232, flexGrow: 1, flexShrink: 1, marginLeft: -14, marginRight: -6 },
   date: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { computeAlmanacDay, computeMoonPhase, getLocalNoon } from '@/domain/almanac';
+import { computeAlmanacDay, computeMoonPhase } from '@/domain/almanac';
 import { getWeekday, type IsoDate, parseDate } from '@/domain/time';
 import type { DayProps } from '@/features/almanac/day-props';
 import { useRegionalDateLabel } from '@/features/festivals';
@@ -56,7 +56,7 @@ function PlaceLine({ date, place }: DayProps): ReactElement {
 
 function MoonPhaseFigure({ date, place }: DayProps): ReactElement {
   const { t } = useTranslation();
-  const phase = computeMoonPhase(getLocalNoon(date, place));
+  const phase = computeMoonPhase(date, place);
   const percent = Math.round(phase.illuminatedFraction * 100);
   const label = t(phase.isWaxing ? 'almanac.moonWaxing' : 'almanac.moonWaning', { percent });
 

@@ -25,10 +25,11 @@ export function DaySegments({ date, place }: DayProps): ReactElement {
   return (
     <>
       <SegmentChart daylight={daylight} segments={segments} now={now}>
-        <Text variant="caption" weight="medium" color="danger" align="center">
+        {/* The arc has a fixed size, and the table repeats this text at the user's font scale. */}
+        <Text variant="caption" weight="medium" color="danger" align="center" allowFontScaling={false}>
           {t('names.terms.rahuKalam')}
         </Text>
-        <Text weight="semibold" align="center">
+        <Text weight="semibold" align="center" allowFontScaling={false}>
           {formatInterval(getRahuKalam(segments))}
         </Text>
       </SegmentChart>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { buildTime, getCivilDay, toInstant } from '@/domain/time';
 import { getElapsedFraction } from '@/features/almanac/chart-geometry';
 import type { DayProps } from '@/features/almanac/day-props';
 import { useFormatters } from '@/shared/i18n';
-import { Text } from '@/shared/ui';
+import { CompactView, Text } from '@/shared/ui';
 
 const LABELLED_HOURS = [6, 12, 18];
 const LABEL_WIDTH = 120;
@@ -18,7 +18,7 @@ export function HourAxis({ date, place: { timeZone } }: DayProps): ReactElement 
   const civilDay = getCivilDay(date, timeZone);
 
   return (
-    <View style={styles.axis}>
+    <CompactView style={styles.axis}>
       {LABELLED_HOURS.map((hour) => {
         const fraction = getElapsedFraction(civilDay, toInstant(`${date}T${buildTime(hour, 0)}`, timeZone));
         return (
@@ -33,7 +33,7 @@ export function HourAxis({ date, place: { timeZone } }: DayProps): ReactElement 
           </Text>
         );
       })}
-    </View>
+    </CompactView>
   );
 }
 

@@ -2,13 +2,13 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
-import { type AltitudeSample, computeSkyDay, computeSkyPosition, type SkyBody } from '@/domain/almanac';
+import { type AltitudeSample, computeSkyDay, computeSkyPosition, type SkyBody, toRadians } from '@/domain/almanac';
 import { containsInstant } from '@/domain/time';
 import { getElapsedFraction, type Point } from '@/features/almanac/chart-geometry';
 import type { DayProps } from '@/features/almanac/day-props';
 import { useNow } from '@/platform';
 import { useColors } from '@/shared/theme';
-import { CompactView, useLayoutWidth } from '@/shared/ui';
+import { useLayoutWidth } from '@/shared/ui';
 
 import { BodyMarker } from './BodyMarker';
 import { HourAxis } from './HourAxis';
@@ -25,7 +25,10 @@ const HEIGHT_BELOW_HORIZON = 22;
 const MAX_MOON_DECLINATION = 29;
 const DRAWING_ORDER: SkyBody[] = ['moon', 'sun'];
 
-/** The altitudes of the Sun and Moon over the civil day. The scale depends on the place only, so days are comparable. */
+/**
+ * The Sun and Moon over the civil day. A body's height is the sine of its altitude, as in a side view of the sky.
+ * The scale depends only on the place, so days are comparable.
+ */
 export function SkyChart({ date, place }: DayProps): ReactElement {
   const colors = useColors();
   const now = useNow();
@@ -34,10 +37,11 @@ export function SkyChart({ date, place }: DayProps): ReactElement {
   const maxAltitude = Math.min(90, 90 - Math.abs(place.lat) + MAX_MOON_DECLINATION);
 
   function toPoint({ instant, altitude }: AltitudeSample): Point {
+    const heightFraction = Math.sin(toRadians(altitude)) / Math.sin(toRadians(maxAltitude));
     const scaleHeight = altitude > 0 ? HEIGHT_ABOVE_HORIZON : HEIGHT_BELOW_HORIZON;
     return {
       x: INSET + getElapsedFraction(civilDay, instant) * width,
-      y: HORIZON_Y - (altitude / maxAltitude) * scaleHeight,
+      y: HORIZON_Y - heightFraction * scaleHeight,
     };
   }
 
@@ -47,8 +51,8 @@ export function SkyChart({ date, place }: DayProps): ReactElement {
   }
 
   return (
-    <CompactView onLayout={onLayout}>
-      <View testID="sky-chart" style={styles.plot}>
+    <View testID="sky-chart" onLayout={onLayout}>
+      <View style={styles.plot}>
         {width > 0 && (
           <Svg width="100%" height={HEIGHT}>
             {DRAWING_ORDER.map((body) => (
@@ -60,7 +64,7 @@ export function SkyChart({ date, place }: DayProps): ReactElement {
         )}
       </View>
       <HourAxis date={date} place={place} />
-    </CompactView>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getEventBody, SKY_BODIES } from '@/domain/almanac';
+import { SKY_BODIES } from '@/domain/almanac';
 import { getEventColor } from '@/features/almanac/colors';
 import type { DayProps } from '@/features/almanac/day-props';
 import { useSkyNotes } from '@/features/almanac/use-sky-notes';
@@ -17,14 +17,12 @@ export function SkyTimesCard({ date, place }: DayProps): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.pairs]}>
         {SKY_BODIES.map((body) => (
           <View key={body} style={[styles.row, styles.pair]}>
-            {times
-              .filter(({ event }) => getEventBody(event) === body)
-              .map((time) => (
-                <TimeColumn key={time.event} {...time} />
-              ))}
+            {times[body].map((time) => (
+              <TimeColumn key={time.event} {...time} />
+            ))}
           </View>
         ))}
       </View>
@@ -48,7 +46,8 @@ function TimeColumn({ event, label, value }: SkyTime): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 12, gap: 12 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
+  pairs: { marginHorizontal: -8 },
   pair: { flexGrow: 1, flexShrink: 1 },
   column: { flexGrow: 1, flexShrink: 1 },
 });

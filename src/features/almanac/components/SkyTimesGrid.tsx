@@ -3,36 +3,50 @@ import ArrowUpIcon from '@material-symbols/svg-400/rounded/arrow_upward.svg';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isRise } from '@/domain/almanac';
+import { isRise, SKY_BODIES } from '@/domain/almanac';
 import { getEventColor } from '@/features/almanac/colors';
 import type { DayProps } from '@/features/almanac/day-props';
-import { useSkyTimes } from '@/features/almanac/use-sky-times';
+import { type SkyTime, useSkyTimes } from '@/features/almanac/use-sky-times';
 import { Icon, Text } from '@/shared/ui';
 
-/** The four times in two columns, or in one when they do not fit. */
+/** A row for each body. Its set moves below its rise when they do not fit. */
 export function SkyTimesGrid({ date, place }: DayProps): ReactElement {
   const times = useSkyTimes(date, place);
   return (
-    <View style={styles.grid}>
-      {times.map(({ event, label, value }) => (
-        <View key={event} testID={`${event}-time`} style={styles.cell}>
-          <Icon source={isRise(event) ? ArrowUpIcon : ArrowDownIcon} size={22} color={getEventColor(event)} />
-          <View style={styles.texts}>
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-            <Text variant="heading" isTabular>
-              {value}
-            </Text>
-          </View>
+    <>
+      {SKY_BODIES.map((body) => (
+        <View key={body} style={styles.row}>
+          {times[body].map((time) => (
+            <TimeCell key={time.event} {...time} />
+          ))}
         </View>
       ))}
+    </>
+  );
+}
+
+function TimeCell({ event, label, value }: SkyTime): ReactElement {
+  return (
+    <View testID={`${event}-time`} style={styles.cell}>
+      <Icon source={isRise(event) ? ArrowUpIcon : ArrowDownIcon} size={20} color={getEventColor(event)} />
+      <View style={styles.texts}>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+        <Text variant="heading">{value}</Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
-  cell: { minWidth: '50%', flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: {
+    marginLeft: -4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    rowGap: 10,
+  },
+  cell: { minWidth: '50%', flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   texts: { flexShrink: 1 },
 });

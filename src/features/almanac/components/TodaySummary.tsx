@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { computeAlmanacDay, computeMoonPhase, getLocalNoon, getRahuKalam } from '@/domain/almanac';
+import { computeAlmanacDay, computeMoonPhase, getRahuKalam } from '@/domain/almanac';
 import { clampDate } from '@/domain/time';
 import type { DayProps } from '@/features/almanac/day-props';
 import { useDayFormatters } from '@/features/almanac/use-day-formatters';
-import { useForeignZoneName } from '@/features/almanac/use-foreign-zone-name';
 import { useActivePlace, usePlaceName } from '@/features/places';
 import { useToday } from '@/platform';
-import { useFormatters } from '@/shared/i18n';
+import { useForeignZoneName, useFormatters } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { Card, MoonDisc, Text, Touchable } from '@/shared/ui';
 
@@ -40,7 +39,7 @@ function SummaryCard({ date, place }: DayProps): ReactElement {
       onPress={() => navigation.navigate('Day', { date })}
     >
       <Card style={styles.card}>
-        <MoonDisc size={48} latitude={place.lat} {...computeMoonPhase(getLocalNoon(date, place))} />
+        <MoonDisc size={48} latitude={place.lat} {...computeMoonPhase(date, place)} />
         <View style={styles.texts}>
           <Text variant="small" color="textMuted">
             {overline}

@@ -2,7 +2,8 @@ import { getLocalNoon } from '@/domain/almanac';
 import type { GeoLocation } from '@/domain/places';
 import { getUtcOffsetMs, type IsoDate } from '@/domain/time';
 import { useDeviceTimeZone } from '@/platform';
-import { formatZoneName } from '@/shared/i18n';
+
+import { formatZoneName } from './zone-formatters';
 
 /** Returns the name of the place's zone on `date`, or `null` when the device's clock reads the same. */
 export function useForeignZoneName(date: IsoDate, place: GeoLocation): string | null {
