@@ -4,12 +4,14 @@ import { randomUUID } from 'node:crypto';
 import type { Environment } from '@/config';
 import { type RunningServer, startHttpServer } from '@/http/listen';
 
+import { createCricketApp } from './cricket/app';
 import { createRailApp } from './rail/app';
 
 type StandInFeed = { urlSetting: string; keySetting: string; createApp: (apiKey: string) => Express };
 
 const STAND_IN_FEEDS: StandInFeed[] = [
   { urlSetting: 'RAIL_API_URL', keySetting: 'RAIL_API_KEY', createApp: createRailApp },
+  { urlSetting: 'CRICKET_API_URL', keySetting: 'CRICKET_API_KEY', createApp: createCricketApp },
 ];
 
 export type RunningFeeds = {

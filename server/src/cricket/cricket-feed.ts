@@ -1,0 +1,73 @@
+// The cricket lookups and their cache lifetimes.
+import { z } from 'zod';
+
+import type { CacheEntry, FeedResource } from '@/feeds/cache';
+import type { FeedContext } from '@/feeds/context';
+import { DAY_MS, MINUTE_MS } from '@/feeds/durations';
+import { buildUpstreamUrl, createUpstreamSignal, UpstreamError } from '@/feeds/upstream';
+
+import { sortMatches } from './match-order';
+import { mergeMatchInfo } from './merge-match-info';
+import { fetchCricketData } from './provider/client';
+import { fetchMatchList } from './provider/match-list';
+import { matchRowSchema } from './provider/match-row';
+import { computeLifetimeMs, MIN_LIFETIME_MS } from './quota';
+import { type Match, matchSchema } from './schemas';
+
+const MIN_DETAIL_LIFETIME_MS = 10 * MINUTE_MS;
+
+/** A refresh that fails has still cost hits, so every failure is cached for at least MIN_LIFETIME_MS. */
+function rethrowWithBackoff(error: unknown): never {
+  if (!(error instanceof UpstreamError) || error.backoffMs >= MIN_LIFETIME_MS) throw error;
+  throw new UpstreamError(error.message, { cause: error.cause, backoffMs: MIN_LIFETIME_MS });
+}
+
+function getCachedEntry<Value>({ cache }: FeedContext, resource: FeedResource<Value>): Promise<CacheEntry<Value>> {
+  return cache.getEntry({ ...resource, fetchValue: (signal) => resource.fetchValue(signal).catch(rethrowWithBackoff) });
+}
+
+export function getMatchList(context: FeedContext): Promise<CacheEntry<Match[]>> {
+  return getCachedEntry(context, {
+    key: buildUpstreamUrl(context.config.CRICKET_API_URL, '/currentMatches').href,
+    schema: z.array(matchSchema),
+    async fetchValue(signal) {
+      const { matches, responseInfos } = await fetchMatchList(context.config, signal);
+      return { value: sortMatches(matches), lifetimeMs: computeLifetimeMs(responseInfos, Date.now()) };
+    },
+  });
+}
+
+/** The score comes from the list, so this row is not needed again once it has the toss or the result. */
+function getMatchInfo(context: FeedContext, id: string, signal: AbortSignal): Promise<CacheEntry<Match>> {
+  const request = { path: '/match_info', query: { id }, dataSchema: matchRowSchema };
+  return getCachedEntry(context, {
+    key: buildUpstreamUrl(context.config.CRICKET_API_URL, request.path, request.query).href,
+    schema: matchSchema,
+    async fetchValue() {
+      const { data: match, info } = await fetchCricketData(context.config, request, signal);
+      if (match.toss !== null || match.state === 'finished') return { value: match, lifetimeMs: DAY_MS };
+      return { value: match, lifetimeMs: Math.max(MIN_DETAIL_LIFETIME_MS, computeLifetimeMs([info], Date.now())) };
+    },
+  });
+}
+
+/** Returns `null` for an `id` that is not in the list, so such an id costs no hit. */
+export async function getMatchDetail(
+  context: FeedContext,
+  id: string,
+): Promise<{ match: Match; fetchedAt: Date } | null> {
+  // The timeout starts before the list is read, so that both lookups share it.
+  const signal = createUpstreamSignal();
+  const { value: matches, fetchedAt } = await getMatchList(context);
+  const listed = matches.find((match) => match.id === id);
+  if (listed === undefined) return null;
+
+  try {
+    const { value: detailed } = await getMatchInfo(context, id, signal);
+    return { match: mergeMatchInfo(listed, detailed), fetchedAt };
+  } catch (error) {
+    // The listed row has the current score, which is worth serving without the toss.
+    if (error instanceof UpstreamError) return { match: listed, fetchedAt };
+    throw error;
+  }
+}
