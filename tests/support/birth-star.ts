@@ -1,18 +1,12 @@
 import { birthInputSchema, createTimedBirth, createUntimedBirth, EMPTY_BIRTH_INPUT } from '@/domain/birth-star';
 import { toInstant } from '@/domain/time';
+import { APIA, CHENNAI, TROMSO } from '@tests/fixtures/locations';
 
 export const BIRTH_PLACES = {
-  chennai: {
-    id: 'chennai',
-    name: 'Chennai',
-    localNames: { ta: 'சென்னை' },
-    lat: 13.08,
-    lon: 80.27,
-    timeZone: 'Asia/Kolkata',
-  },
+  chennai: { ...CHENNAI, id: 'chennai', name: 'Chennai', localNames: { ta: 'சென்னை' } },
   newYork: { id: 'new-york', name: 'New York', localNames: {}, lat: 40.71, lon: -74.01, timeZone: 'America/New_York' },
-  apia: { id: 'apia', name: 'Apia', localNames: {}, lat: -13.83, lon: -171.77, timeZone: 'Pacific/Apia' },
-  tromso: { id: 'tromso', name: 'Tromsø', localNames: {}, lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' },
+  apia: { ...APIA, id: 'apia', name: 'Apia', localNames: {} },
+  tromso: { ...TROMSO, id: 'tromso', name: 'Tromsø', localNames: {} },
 };
 
 export function parseBirthInput(input) {

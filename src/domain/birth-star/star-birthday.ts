@@ -5,8 +5,8 @@ import {
   findSankrantiDate,
   type Sankranti,
 } from '@/domain/almanac/regional';
-import { memoize } from '@/domain/memoize';
 import { listIntegers } from '@/domain/arrays';
+import { memoize } from '@/domain/memoize';
 import {
   addDays,
   clampDate,

@@ -16,7 +16,7 @@ export type BirthFormatters = Formatters & {
   formatStar: (indices: StarIndices) => string;
   /** "15 Aug 1990, 5:30 AM · Chennai" */
   formatBirth: (birth: Birth) => string;
-  /** "14 Aug, 7:28 PM – 15 Aug, 5:55 PM". It wraps only at the dash. */
+  /** "14 Aug, 7:28 PM – 15 Aug, 5:55 PM" */
   formatDateTimeRange: (interval: Interval, timeZone: string) => string;
   /** "Meera's star birthday" */
   formatBirthdayTitle: (profile: BirthStarProfile) => string;
@@ -46,7 +46,7 @@ function createBirthFormatters(t: TFunction, formatters: Formatters, language: L
     formatStar,
     formatBirth,
     formatDateTimeRange: ({ start, end }, timeZone) =>
-      [start, end].map((instant) => formatDateTime(instant, timeZone).replaceAll(' ', '\u00a0')).join(' – '),
+      `${formatDateTime(start, timeZone)} – ${formatDateTime(end, timeZone)}`,
     formatBirthdayTitle: ({ label, sunSignIndices }) =>
       t(sunSignIndices.length > 1 ? 'birthStar.birthday.possibleTitle' : 'birthStar.birthday.title', { label }),
     formatBirthdayBasis: ({ nakshatraIndex }, rule) =>

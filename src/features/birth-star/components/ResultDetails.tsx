@@ -24,7 +24,11 @@ export function ResultDetails({ result, profile }: Props): ReactElement {
       {notice !== null && <Banner icon={ScheduleIcon} message={notice} />}
       <RowCard>
         <DetailRow label={t('names.terms.moonSign')} {...moonSign} />
-        <DetailRow label={t('birthStar.result.lasted', { star: starName })} {...starInterval} />
+        <DetailRow
+          label={t('birthStar.result.lasted', { star: starName })}
+          value={starInterval.value.replace(' – ', '\u00a0–\n')}
+          caption={starInterval.caption}
+        />
         <DetailRow label={t('birthStar.result.syllable')}>
           <SyllableList birth={birth} />
         </DetailRow>
