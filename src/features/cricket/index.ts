@@ -1,3 +1,6 @@
 import type { FeatureScreens } from '@/shared/navigation';
 
-export const cricketScreens: FeatureScreens = {};
+import { CricketScreen } from './screens/CricketScreen';
+import { MatchDetailScreen } from './screens/MatchDetailScreen';
+
+export const cricketScreens = { Cricket: CricketScreen, MatchDetail: MatchDetailScreen } satisfies FeatureScreens;

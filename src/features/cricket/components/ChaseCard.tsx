@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Match } from '@/api/cricket';
+import { findChase } from '@/domain/cricket';
+import { Card, Text } from '@/shared/ui';
+
+import { RunBar } from './RunBar';
+
+function Statistic({ label, value }: { label: string; value: string | null }): ReactElement | null {
+  if (value === null) return null;
+  return (
+    <View accessible aria-label={`${label}, ${value}`} style={styles.statistic}>
+      <Text variant="heading" align="center" language="en" isTabular>
+        {value}
+      </Text>
+      <Text variant="small" color="textMuted" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Renders the progress of a live chase, and nothing at any other time. */
+export function ChaseCard({ match }: { match: Match }): ReactElement | null {
+  const { t } = useTranslation();
+  const chase = findChase(match);
+  if (chase === null) return null;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.statistics}>
+        <Statistic label={t('cricket.runRate')} value={chase.runRate} />
+        <Statistic label={t('cricket.requiredRate')} value={chase.requiredRunRate} />
+        <Statistic label={t('cricket.target')} value={String(chase.target)} />
+      </View>
+      <RunBar ratio={chase.runCount / chase.target} color="accent" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 12, gap: 12 },
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  statistic: { minWidth: '30%', flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Innings } from '@/domain/cricket';
+import type { Language } from '@/domain/language';
+import { formatOversText, formatTeamScore } from '@/features/cricket/match-text';
+import { Text } from '@/shared/ui';
+
+export type ScoreRowProps = {
+  name: string;
+  nameLanguage?: Language;
+  innings: Innings[];
+  avatar?: ReactNode;
+  isMuted?: boolean;
+};
+
+export function ScoreRow({ name, nameLanguage, innings, avatar, isMuted }: ScoreRowProps): ReactElement {
+  const { t } = useTranslation();
+  const color = isMuted ? 'textMuted' : 'text';
+  const onlyInnings = innings.length === 1 ? innings[0] : undefined;
+
+  return (
+    <View style={styles.row}>
+      {avatar}
+      <View style={styles.content}>
+        <Text weight={isMuted ? 'regular' : 'semibold'} color={color} language={nameLanguage} style={styles.name}>
+          {name}
+        </Text>
+        <View style={styles.score}>
+          {onlyInnings && (
+            <Text variant="caption" color="textMuted">
+              {formatOversText(t, onlyInnings)}
+            </Text>
+          )}
+          <Text variant="heading" color={color} language="en" isTabular>
+            {formatTeamScore(innings)}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
+  name: { flexGrow: 1, flexBasis: '38%' },
+  score: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+});
