@@ -4,12 +4,17 @@ import { Client, Pool } from 'pg';
 import type { Logger } from '@/logger';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 5000;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
 /** Creates a connection pool. Close it with `database.$client.end()`. */
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
   const logConnectionError = (error: Error): void => logger.error({ error }, 'database connection lost');
   // An 'error' event without a listener ends the process. The pool listens to its idle clients only.
   pool.on('error', logConnectionError);

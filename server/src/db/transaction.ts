@@ -13,7 +13,10 @@ export async function runInTransaction(
   const client = await database.$client.connect();
   try {
     await drizzle(client).transaction(run);
-  } finally {
     client.release();
+  } catch (error) {
+    // Destroys the connection, because after a timeout its transaction may still be open.
+    client.release(true);
+    throw error;
   }
 }

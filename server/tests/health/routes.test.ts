@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { startDatabaseProxy } from '@tests/support/database-proxy';
 import { startTestServer, useTestDatabase } from '@tests/support/server';
@@ -21,4 +21,16 @@ test('answers 502 when the database is down', async () => {
   const response = await server.request.get('/health');
 
   expect(response).toMatchObject({ status: 502, body: { error: 'unavailable' } });
+});
+
+test('answers 502 when the database stops responding', async () => {
+  const proxy = await startDatabaseProxy(database);
+  const server = await startTestServer(proxy);
+  await server.request.get('/health');
+  proxy.suspendConnections();
+  onTestFinished(proxy.startOutage);
+
+  const response = await server.request.get('/health');
+
+  expect(response.status).toBe(502);
 });

@@ -25,6 +25,10 @@ export async function startDatabaseProxy(database) {
       isAvailable = false;
       sockets.forEach((socket) => socket.destroy());
     },
+    /** Keeps the current connections open but forwards no more queries. */
+    suspendConnections() {
+      sockets.forEach((socket) => socket.unpipe());
+    },
     endOutage() {
       isAvailable = true;
     },

@@ -6,21 +6,22 @@ import { type Connectivity, subscribeToForeground } from '@/platform';
 
 import { createQueueFlusher, type FlusherDependencies, type QueueFlusher } from './queue-flusher';
 
-export type FeedbackQueue = Omit<QueueFlusher, 'cancelRetry'> & {
+export type FeedbackQueue = QueueFlusher & {
   /** Resolves with the new message's id once it is stored as queued, without waiting for the first attempt. */
   enqueueMessage: (content: FeedbackContent) => Promise<string>;
   /** Stores `message` as it is, with its id and position, and flushes. */
   saveMessage: (message: FeedbackMessage) => Promise<void>;
-  /** Flushes now, on reconnect and on return to the foreground. Returns the function that stops this. */
+  /** Flushes now, on reconnect, on return to the foreground and when a retry is due. Returns the stop function. */
   startAutomaticFlush: () => () => void;
 };
 
 export function createFeedbackQueue(dependencies: FlusherDependencies & { connectivity: Connectivity }): FeedbackQueue {
   const { clock, connectivity, stores } = dependencies;
-  const { sendingIdStore, flushQueue, cancelRetry } = createQueueFlusher(dependencies);
+  const { sendingIdStore, flushQueue } = createQueueFlusher(dependencies, flushIfOnline);
+  let isStarted = false;
 
   function flushIfOnline(): void {
-    if (connectivity.isOnline()) void flushQueue();
+    if (isStarted && connectivity.isOnline()) void flushQueue();
   }
 
   async function saveMessage(message: FeedbackMessage): Promise<void> {
@@ -36,9 +37,15 @@ export function createFeedbackQueue(dependencies: FlusherDependencies & { connec
   }
 
   function startAutomaticFlush(): () => void {
-    const cleanups = [connectivity.subscribe(flushIfOnline), subscribeToForeground(flushIfOnline), cancelRetry];
+    const unsubscribeFromConnectivity = connectivity.subscribe(flushIfOnline);
+    const unsubscribeFromForeground = subscribeToForeground(flushIfOnline);
+    isStarted = true;
     flushIfOnline();
-    return () => cleanups.forEach((runCleanup) => runCleanup());
+    return () => {
+      isStarted = false;
+      unsubscribeFromConnectivity();
+      unsubscribeFromForeground();
+    };
   }
 
   return { sendingIdStore, flushQueue, enqueueMessage, saveMessage, startAutomaticFlush };

@@ -20,12 +20,11 @@ export type FlusherDependencies = { client: BackendClient; clock: Clock; stores:
 export type QueueFlusher = {
   /** The id of the message whose request is in flight, or `null`. */
   sendingIdStore: StoreApi<string | null>;
-  /** Sends the queued messages oldest first, or joins the running flush. A failure schedules a retry. Never rejects. */
+  /** Sends the queued messages oldest first, or joins the running flush. Never rejects. */
   flushQueue: () => Promise<void>;
-  cancelRetry: () => void;
 };
 
-/** Returns the server's final verdict on `message`, and throws on a failure that a retry can fix. */
+/** Returns the final state for `message`, and throws on a failure that a retry can fix. */
 async function postMessage(client: BackendClient, message: FeedbackMessage): Promise<'sent' | 'rejected'> {
   try {
     await postFeedback(client, message);
@@ -36,19 +35,19 @@ async function postMessage(client: BackendClient, message: FeedbackMessage): Pro
   }
 }
 
-export function createQueueFlusher({ client, clock, stores }: FlusherDependencies): QueueFlusher {
+/** Calls `onRetryDue` when the backoff or Retry-After that follows a failed flush has elapsed. */
+export function createQueueFlusher(
+  { client, clock, stores }: FlusherDependencies,
+  onRetryDue: () => void,
+): QueueFlusher {
   const { saveRecords, removeRecords } = stores.messages.getState();
   const sendingIdStore = createStore<string | null>(() => null);
   let runningFlush: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function cancelRetry(): void {
-    clearTimeout(retryTimer);
-  }
-
   function scheduleRetry(delayMs: number): void {
-    retryTimer = setTimeout(() => void flushQueue(), delayMs);
+    retryTimer = setTimeout(onRetryDue, delayMs);
   }
 
   function findNextMessage(): FeedbackMessage | undefined {
@@ -77,7 +76,7 @@ export function createQueueFlusher({ client, clock, stores }: FlusherDependencie
   }
 
   async function runFlush(): Promise<void> {
-    cancelRetry();
+    clearTimeout(retryTimer);
     const pauseMs = getRemainingPauseMs(stores.pausedUntil.getState().value, clock.getNow());
     if (pauseMs > 0) scheduleRetry(pauseMs);
     else await sendQueuedMessages().catch(handleFailure);
@@ -91,5 +90,5 @@ export function createQueueFlusher({ client, clock, stores }: FlusherDependencie
     return runningFlush;
   }
 
-  return { sendingIdStore, flushQueue, cancelRetry };
+  return { sendingIdStore, flushQueue };
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { type FeedbackDraft, validDraftSchema } from '@/domain/feedback';
@@ -23,15 +23,12 @@ export function useFeedbackForm(source: DraftSource, onQueued: (messageId: strin
     resolver: zodResolver(validDraftSchema),
   });
 
+  const saveValues = useEffectEvent((values: FeedbackDraft) => {
+    if (!isSubmittedRef.current) void guardWrite(source.saveDraft({ ...values }));
+  });
   useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          if (!isSubmittedRef.current) void guardWrite(source.saveDraft({ ...values }));
-        },
-      }),
-    [subscribe, guardWrite, source],
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveValues(values) }),
+    [subscribe],
   );
 
   async function enqueueDraft(draft: FeedbackDraft): Promise<void> {

@@ -1,12 +1,13 @@
 import { useStore } from 'zustand';
 
-import { type FeedbackMessage, listQueuedMessages } from '@/domain/feedback';
+import type { FeedbackMessage } from '@/domain/feedback';
 import { useStores } from '@/stores/stores-context';
 
 export function useMessages(): readonly FeedbackMessage[] {
   return useStore(useStores().feedback.messages, (state) => state.records);
 }
 
+/** Includes rejected messages, so that a rejection on another screen does not look like a delivery. */
 export function useWaitingFeedbackCount(): number {
-  return listQueuedMessages(useMessages()).length;
+  return useMessages().filter(({ state }) => state !== 'sent').length;
 }

@@ -47,7 +47,7 @@ test('reports a long text while the user types, without truncating it', async ()
 
 test.each([
   ['Too short', '', 'Write at least 10 characters.'],
-  [TEXT, 'meena@example', 'Enter one address, like you@example.com, or leave this empty.'],
+  [TEXT, 'meena@example', 'Enter one address, like you@example.com.'],
 ])('refuses the text %j with the address %j', async (text, replyEmail, expectedError) => {
   await openFeedback();
 

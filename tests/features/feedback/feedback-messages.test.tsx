@@ -116,6 +116,14 @@ describe('Send now', () => {
 describe('a rejected message', () => {
   const seeds = [seedFeedbackMessages([{ text: TEXT, state: 'rejected' }])];
 
+  test('stays counted in the More row', async () => {
+    await openFeedback({ seeds });
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('1 waiting')).toBeVisible();
+  });
+
   test('is replaced by its edit, under a new id', async () => {
     const posts = recordFeedbackPosts(answerInvalid);
     await openFeedback();
