@@ -28,7 +28,7 @@ export default defineConfig({
   cacheDir: path.join(CACHE_DIRECTORY, 'vite'),
   clearScreen: false,
   plugins: [svgr({ include: '**/@material-symbols/**/*.svg' }), react(), compileWorklets()],
-  define: { __DEV__: 'true', global: 'globalThis' },
+  define: { __DEV__: process.env.NODE_ENV !== 'production', global: 'globalThis' },
   resolve: {
     tsconfigPaths: true,
     extensions: EXTENSIONS,

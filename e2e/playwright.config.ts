@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { baseConfig } from './support/playwright-config';
+import { createBaseConfig } from './support/playwright-config';
 
-export default defineConfig(baseConfig);
+// The development build of React reports the warnings that fail a flow.
+export default defineConfig(createBaseConfig('development'));

@@ -1,5 +1,6 @@
 import { seedBirthStarProfiles } from './birth-star';
 import { seedSampleEvents } from './events';
+import { seedSampleFeedback } from './feedback';
 import { CHENNAI, seedDefaultPlace } from './places';
 import { type Seed, seedSettings } from './seed';
 import { seedSampleTrains } from './trains';
@@ -11,6 +12,7 @@ export const SAMPLE_SEEDS: readonly Seed[] = [
   seedDefaultPlace(CHENNAI),
   seedBirthStarProfiles,
   seedSampleEvents,
+  seedSampleFeedback,
   seedSampleTrains,
   seedSampleClockCities,
 ];

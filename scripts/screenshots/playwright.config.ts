@@ -1,5 +1,9 @@
 import { defineConfig } from '@playwright/test';
 
-import { baseConfig } from '@e2e/support/playwright-config';
+import { createBaseConfig } from '@e2e/support/playwright-config';
 
-export default defineConfig(baseConfig, { testMatch: '*.screens.ts', reporter: 'dot', use: { deviceScaleFactor: 2 } });
+export default defineConfig(createBaseConfig('development'), {
+  testMatch: '*.screens.ts',
+  reporter: 'dot',
+  use: { deviceScaleFactor: 2 },
+});
