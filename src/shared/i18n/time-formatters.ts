@@ -36,10 +36,11 @@ export type TimeFormatters = {
   formatDuration: (durationMs: number) => string;
 };
 
-type DayPeriod = 'lateNight' | 'morning' | 'afternoon' | 'lateAfternoon' | 'evening' | 'night';
+type DayPeriod = 'midnight' | 'lateNight' | 'morning' | 'afternoon' | 'lateAfternoon' | 'evening' | 'night';
 
 /** Indian languages name the part of the day where English has AM and PM. */
 function getDayPeriod(hour: number): DayPeriod {
+  if (hour < 1) return 'midnight';
   if (hour < 4) return 'lateNight';
   if (hour < 12) return 'morning';
   if (hour < 16) return 'afternoon';
