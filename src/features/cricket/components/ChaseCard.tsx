@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Match } from '@/api/cricket';
 import { findChase } from '@/domain/cricket';
+import { createThemedStyles } from '@/shared/theme';
 import { Card, Text } from '@/shared/ui';
 
-import { RunBar } from './RunBar';
-
 function Statistic({ label, value }: { label: string; value: string | null }): ReactElement | null {
+  const styles = useStyles();
   if (value === null) return null;
   return (
     <View accessible aria-label={`${label}, ${value}`} style={styles.statistic}>
@@ -25,6 +25,7 @@ function Statistic({ label, value }: { label: string; value: string | null }): R
 /** Renders the progress of a live chase, and nothing at any other time. */
 export function ChaseCard({ match }: { match: Match }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const chase = findChase(match);
   if (chase === null) return null;
 
@@ -35,13 +36,17 @@ export function ChaseCard({ match }: { match: Match }): ReactElement | null {
         <Statistic label={t('cricket.requiredRate')} value={chase.requiredRunRate} />
         <Statistic label={t('cricket.target')} value={String(chase.target)} />
       </View>
-      <RunBar ratio={chase.runCount / chase.target} color="accent" />
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.progress, { width: `${(100 * chase.runCount) / chase.target}%` }]} />
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   card: { paddingTop: 12, gap: 12 },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   statistic: { minWidth: '30%', flexGrow: 1, flexShrink: 1 },
-});
+  track: { borderRadius: 3, backgroundColor: colors.border },
+  progress: { height: 6, borderRadius: 3, backgroundColor: colors.accent },
+}));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Match, MatchResponse } from '@/api/cricket';
-import { listTeamScores } from '@/domain/cricket';
+import { findCurrentInnings, listTeamScores } from '@/domain/cricket';
 import { useStatusText, useTimingText } from '@/features/cricket/hooks/use-match-texts';
 import { formatMatchCaption, formatTeamScore, getTeamName, getTeamNameLanguage } from '@/features/cricket/match-text';
 import { useAppNavigation } from '@/shared/navigation';
@@ -20,12 +20,13 @@ function buildScoreRows(t: TFunction, match: Match): ScoreRowProps[] {
     name: getTeamName(t, match, teamScore.teamIndex),
     nameLanguage: getTeamNameLanguage(match, teamScore.teamIndex),
     innings: teamScore.innings,
+    showsOvers: !match.isMultiDay || teamScore.innings.at(-1) === findCurrentInnings(match),
     avatar: <TeamAvatar match={match} teamScore={teamScore} size="small" />,
     isMuted: teamScore.emphasis === 'low',
   }));
   const unassignedRows = match.innings.flatMap((innings, index) =>
     innings.teamIndex === null
-      ? [{ name: t('cricket.innings.numbered', { number: index + 1 }), innings: [innings] }]
+      ? [{ name: t('cricket.innings.numbered', { number: index + 1 }), innings: [innings], showsOvers: true }]
       : [],
   );
   return [...teamRows, ...unassignedRows];

@@ -62,6 +62,7 @@ export function MatchList({ matches, fetchedAt, banner, emptyView, refreshContro
       }
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={banner}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyView}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
@@ -71,5 +72,6 @@ export function MatchList({ matches, fetchedAt, banner, emptyView, refreshContro
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom: CARD_GAP },
+  header: { paddingBottom: 4 },
   cell: { paddingBottom: CARD_GAP },
 });

@@ -34,7 +34,7 @@ export function MatchSkeleton({ cardCount }: { cardCount: number }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  skeleton: { paddingTop: 6, gap: CARD_GAP },
+  skeleton: { paddingTop: 10, gap: CARD_GAP },
   card: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   name: { flex: 1 },

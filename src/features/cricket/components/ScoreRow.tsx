@@ -11,14 +11,15 @@ export type ScoreRowProps = {
   name: string;
   nameLanguage?: Language;
   innings: Innings[];
+  showsOvers: boolean;
   avatar?: ReactNode;
   isMuted?: boolean;
 };
 
-export function ScoreRow({ name, nameLanguage, innings, avatar, isMuted }: ScoreRowProps): ReactElement {
+export function ScoreRow({ name, nameLanguage, innings, showsOvers, avatar, isMuted }: ScoreRowProps): ReactElement {
   const { t } = useTranslation();
   const color = isMuted ? 'textMuted' : 'text';
-  const onlyInnings = innings.length === 1 ? innings[0] : undefined;
+  const lastInnings = innings.at(-1);
 
   return (
     <View style={styles.row}>
@@ -28,9 +29,9 @@ export function ScoreRow({ name, nameLanguage, innings, avatar, isMuted }: Score
           {name}
         </Text>
         <View style={styles.score}>
-          {onlyInnings && (
+          {showsOvers && lastInnings && (
             <Text variant="caption" color="textMuted">
-              {formatOversText(t, onlyInnings)}
+              {formatOversText(t, lastInnings)}
             </Text>
           )}
           <Text variant="heading" color={color} language="en" isTabular>

@@ -11,13 +11,17 @@ import { UpdateTime } from '@/features/cricket/components/UpdateTime';
 import { usePolledQuery } from '@/features/cricket/hooks/use-polled-query';
 import { useRefreshProps } from '@/features/cricket/hooks/use-refresh-props';
 import { FailureView, StaleBanner } from '@/features/feeds';
+import { useIsOnline } from '@/platform';
 import { EmptyView, Screen, ScrollBody, TabHeader } from '@/shared/ui';
 
 export function CricketScreen(): ReactElement {
   const { t } = useTranslation();
   const query = usePolledQuery(createMatchListQuery(useBackendClient()));
   const refreshProps = useRefreshProps(query.refetch);
+  const isOnline = useIsOnline();
   const { data } = query;
+  // Offline or after a failure, the banner states the time.
+  const updateTime = isOnline && query.isSuccess && <UpdateTime fetchedAt={query.data.fetchedAt} />;
 
   const emptyView = (
     <EmptyView
@@ -30,7 +34,7 @@ export function CricketScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.cricket')} right={data && <UpdateTime fetchedAt={data.fetchedAt} />} />
+      <TabHeader title={t('common.tabs.cricket')} right={updateTime} />
       {data === undefined ? (
         <ScrollBody>{query.isPending ? <MatchSkeleton cardCount={3} /> : <FailureView query={query} />}</ScrollBody>
       ) : (
