@@ -89,9 +89,9 @@ export async function loadEventsStore({ storage, clock }: Pick<Services, 'storag
         return savedEvents[0];
       },
       updateEvent: async (original, input, options) => {
-        const fields = createEventFieldsSchema(original).parse(input);
+        const edit = { original, fields: createEventFieldsSchema(original).parse(input) };
         const { savedEvents } = await runEdit((events, context) => ({
-          savedEvents: applyEdit(events.findById(original.id), { original, fields }, { ...context, ...options }),
+          savedEvents: [applyEdit(events.findById(original.id), edit, { ...context, ...options })] as const,
         }));
         return savedEvents[0];
       },

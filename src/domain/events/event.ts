@@ -4,6 +4,7 @@ import type { Instant, IsoDate } from '@/domain/time';
 export const REMINDER_MINUTES = [0, 10, 30, 60, 1440] as const;
 export type ReminderMinutes = (typeof REMINDER_MINUTES)[number];
 
+/** `deletePending` concerns Google's copy: the event itself stays when only its sync was turned off. */
 export const SYNC_STATES = ['local', 'pending', 'synced', 'conflict', 'deletePending'] as const;
 export type SyncState = (typeof SYNC_STATES)[number];
 

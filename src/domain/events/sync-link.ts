@@ -1,4 +1,4 @@
-import type { SyncLink, TransitionContext } from './event';
+import type { CalendarEvent, SyncLink, TransitionContext } from './event';
 
 export const NO_SYNC_LINK: SyncLink = {
   syncState: 'local',
@@ -23,4 +23,9 @@ export function createSyncLink(accountEmail: string | null, { createId }: Transi
 export function hasGoogleCopy(link: SyncLink): boolean {
   if (link.syncState === 'conflict') return link.conflictingVersion !== null;
   return link.remoteEtag !== null || link.sentContent !== null;
+}
+
+/** Returns whether the event belongs in Google. If not, its unsent change is the deletion of the copy. */
+export function needsGoogleCopy({ syncEnabled, isDeleted }: CalendarEvent): boolean {
+  return syncEnabled && !isDeleted;
 }

@@ -22,56 +22,53 @@ export function buildNewEvent(fields: EventFields, context: SaveContext): Calend
   return { ...fields, ...link, id: context.createId(), updatedAt: context.now, isDeleted: false };
 }
 
+/** A conflict stays a conflict, because the user has not seen the version that the delete would remove. */
+function requestRemoteDelete(event: CalendarEvent): CalendarEvent {
+  return event.syncState === 'conflict' ? event : { ...event, syncState: 'deletePending', isRejected: false };
+}
+
 /** A tombstone in the `local` state uploads nothing. It prevents the import of the copy that the user left in Google. */
 function toTombstone(event: CalendarEvent, now: Instant): CalendarEvent {
-  const keepsState = event.syncState === 'local' || event.syncState === 'conflict';
-  const syncState = keepsState ? event.syncState : 'deletePending';
-  return { ...event, syncState, isDeleted: true, isRejected: false, updatedAt: now };
+  const tombstone = { ...event, isDeleted: true, updatedAt: now };
+  return event.syncState === 'local' ? tombstone : requestRemoteDelete(tombstone);
 }
 
 /** Resumes the link to a copy that the user left in the same account, so that Google does not get a second one. */
 function enableSync(event: CalendarEvent, context: SaveContext): CalendarEvent {
-  if (hasGoogleCopy(event) && event.accountEmail === context.accountEmail) return { ...event, syncState: 'pending' };
-  return { ...event, ...createSyncLink(context.accountEmail, context) };
+  const canResume = hasGoogleCopy(event) && event.accountEmail === context.accountEmail;
+  if (!canResume) return { ...event, ...createSyncLink(context.accountEmail, context) };
+  return event.syncState === 'conflict' ? event : { ...event, syncState: 'pending' };
 }
 
-/** Keeps the link, so that Google's copy is not imported as a second event. */
-function suspendSync(event: CalendarEvent): CalendarEvent {
+/** The link stays while Google has a copy, so that the copy is not imported as a second event. */
+function disableSync(event: CalendarEvent, { removeFromGoogle }: SaveOptions): CalendarEvent {
+  if (!hasGoogleCopy(event)) return { ...event, ...NO_SYNC_LINK };
+  if (removeFromGoogle) return requestRemoteDelete(event);
   return { ...event, syncState: 'local', conflictingVersion: null, isRejected: false };
 }
 
 function applyFields(current: CalendarEvent, { original, fields }: EventEdit, now: Instant): CalendarEvent {
   const edited = { ...current, ...fields, updatedAt: now };
   if (isSameContent(fields, original) || isSameContent(fields, current)) return { ...edited, ...getContent(current) };
-  if (current.syncState === 'local' || current.syncState === 'conflict') return edited;
+  if (current.syncState !== 'synced' && current.syncState !== 'pending') return edited;
 
   const wasChangedBySync = current.syncState === 'synced' && !isSameContent(current, original);
   if (wasChangedBySync && current.remoteEtag !== null) {
     const conflictingVersion = { etag: current.remoteEtag, content: getContent(current) };
-    return { ...edited, syncState: 'conflict', conflictingVersion };
+    const remoteEtag = original.remoteEtag ?? current.remoteEtag;
+    const remoteContent = getContent(original);
+    return { ...edited, syncState: 'conflict', conflictingVersion, remoteEtag, remoteContent };
   }
   return { ...edited, syncState: 'pending', isRejected: false };
 }
 
-/**
- * Applies an edit to `current`, the stored event, which a sync may have changed or removed since the editor opened.
- * Returns the edited event, followed by a tombstone when Google's copy is to be deleted.
- */
-export function applyEdit(
-  current: CalendarEvent | null,
-  edit: EventEdit,
-  context: SaveContext,
-): [edited: CalendarEvent, ...tombstones: CalendarEvent[]] {
-  if (current === null || current.isDeleted) return [buildNewEvent(edit.fields, context)];
+/** Applies an edit to `current`, the stored event, which a sync may have changed or removed since the editor opened. */
+export function applyEdit(current: CalendarEvent | null, edit: EventEdit, context: SaveContext): CalendarEvent {
+  if (current === null || current.isDeleted) return buildNewEvent(edit.fields, context);
 
   const edited = applyFields(current, edit, context.now);
-  if (edited.syncEnabled === current.syncEnabled) return [edited];
-  if (edited.syncEnabled) return [enableSync(edited, context)];
-
-  const unlinked = { ...edited, ...NO_SYNC_LINK };
-  if (!hasGoogleCopy(current)) return [unlinked];
-  if (!context.removeFromGoogle) return [suspendSync(edited)];
-  return [unlinked, { ...toTombstone(current, context.now), id: context.createId() }];
+  if (edited.syncEnabled === current.syncEnabled) return edited;
+  return edited.syncEnabled ? enableSync(edited, context) : disableSync(edited, context);
 }
 
 export function applyDelete(event: CalendarEvent, now: Instant): EventChanges {

@@ -1,4 +1,4 @@
-import { type CalendarEvent, isSameContent, type RemoteVersion } from '@/domain/events';
+import { type CalendarEvent, isSameContent, needsGoogleCopy, type RemoteVersion } from '@/domain/events';
 
 export type MergeDecision =
   | 'ignore'
@@ -11,13 +11,13 @@ export type MergeDecision =
 
 function decideRemoteDelete(local: CalendarEvent): MergeDecision {
   if (local.isDeleted || local.syncState === 'synced') return 'acceptRemote';
-  return local.syncState === 'local' ? 'keepLocal' : 'conflict';
+  return local.syncEnabled ? 'conflict' : 'keepLocal';
 }
 
 function decideRemoteEdit(local: CalendarEvent, remote: RemoteVersion): MergeDecision {
   if (local.syncState === 'local' || remote.etag === local.remoteEtag) return 'ignore';
   if (local.syncState === 'synced') return 'acceptRemote';
-  if (!local.isDeleted && isSameContent(remote.content, local)) return 'acceptRemote';
+  if (needsGoogleCopy(local) && isSameContent(remote.content, local)) return 'acceptRemote';
   if (local.syncState === 'conflict') return 'conflict';
 
   // The etag also changes with fields that the app does not store, such as a guest's reply.

@@ -2,6 +2,7 @@ import {
   type CalendarEvent,
   createSyncLink,
   type EventChanges,
+  needsGoogleCopy,
   NO_SYNC_LINK,
   type RemoteVersion,
   type TransitionContext,
@@ -21,13 +22,23 @@ function rebaseEvent(event: CalendarEvent, { etag, content }: RemoteVersion): Ca
 }
 
 function acceptRemote(local: CalendarEvent, remote: RemoteVersion, { now }: TransitionContext): CalendarEvent {
-  return { ...rebaseEvent(local, remote), ...remote.content, syncState: 'synced', isDeleted: false, updatedAt: now };
+  return {
+    ...rebaseEvent(local, remote),
+    ...remote.content,
+    syncEnabled: true,
+    syncState: 'synced',
+    isDeleted: false,
+    updatedAt: now,
+  };
 }
 
 function keepLocal(local: CalendarEvent, remote: RemoteVersion | null, context: TransitionContext): CalendarEvent {
-  if (local.syncState === 'local') return remote === null ? { ...local, ...NO_SYNC_LINK } : rebaseEvent(local, remote);
-  if (remote === null) return { ...local, ...createSyncLink(local.accountEmail, context) };
-  return { ...rebaseEvent(local, remote), syncState: local.isDeleted ? 'deletePending' : 'pending' };
+  if (remote === null) {
+    const link = local.syncEnabled ? createSyncLink(local.accountEmail, context) : NO_SYNC_LINK;
+    return { ...local, ...link };
+  }
+  if (local.syncState === 'local') return rebaseEvent(local, remote);
+  return { ...rebaseEvent(local, remote), syncState: needsGoogleCopy(local) ? 'pending' : 'deletePending' };
 }
 
 /** Returns the changes that carry out `decision`, whether the merge rules or the user made it. */

@@ -13,30 +13,31 @@ async function beginUpload(run: SyncRun, remoteId: string): Promise<CalendarEven
   const { savedEvents } = await run.runTransaction((events) => {
     const event = events.findByRemoteId(run.accountEmail, remoteId);
     if (event === null || !isUploadable(event)) return { savedEvents: [] };
-    return { savedEvents: [event.isDeleted ? event : { ...event, sentContent: getContent(event) }] };
+    return {
+      savedEvents: [event.syncState === 'deletePending' ? event : { ...event, sentContent: getContent(event) }],
+    };
   });
   return savedEvents[0] ?? null;
 }
 
 function sendChange(calendar: RemoteCalendar, remoteId: string, event: CalendarEvent): Promise<RemoteEvent> {
   const { remoteEtag: etag, remoteContent: content } = event;
+  const isDelete = event.syncState === 'deletePending';
   if (etag !== null && content !== null) {
-    return event.isDeleted
-      ? calendar.deleteEvent(remoteId, etag)
-      : calendar.patchEvent(remoteId, { etag, content }, event);
+    return isDelete ? calendar.deleteEvent(remoteId, etag) : calendar.patchEvent(remoteId, { etag, content }, event);
   }
   // A delete needs an etag. After an insert without a response, the copy has to be read first, as after a 412.
-  if (event.isDeleted) return Promise.reject(new RemoteCalendarError('versionMismatch'));
+  if (isDelete) return Promise.reject(new RemoteCalendarError('versionMismatch'));
   return calendar.insertEvent(remoteId, event);
 }
 
-/** A rejected delete makes the event visible again, because Google keeps it. */
+/** A rejected delete is undone on the phone too, because Google keeps its copy. */
 async function markRejected(run: SyncRun, remoteId: string, sentEvent: CalendarEvent): Promise<void> {
   await run.runTransaction((events) => {
     const event = events.findByRemoteId(run.accountEmail, remoteId);
     if (event === null || event.syncState !== sentEvent.syncState || !isSameContent(event, sentEvent)) return {};
-    const rejection = { syncState: 'pending', isRejected: true, isDeleted: false, sentContent: null } as const;
-    return { savedEvents: [{ ...event, ...rejection }] };
+    const restoredEvent = { ...event, syncEnabled: true, isDeleted: false };
+    return { savedEvents: [{ ...restoredEvent, syncState: 'pending' as const, isRejected: true, sentContent: null }] };
   });
 }
 
@@ -47,10 +48,13 @@ async function uploadEvent(run: SyncRun, remoteId: string): Promise<void> {
     try {
       await mergeRemoteEvents(run, [await sendChange(run.calendar, remoteId, event)], decideUploadMerge);
     } catch (error) {
-      if (isRemoteError(error, 'versionMismatch'))
+      if (isRemoteError(error, 'versionMismatch')) {
         await mergeRemoteEvents(run, [await run.calendar.getEvent(remoteId)]);
-      else if (isRemoteError(error, 'rejected')) await markRejected(run, remoteId, event);
-      else throw error;
+      } else if (isRemoteError(error, 'rejected')) {
+        await markRejected(run, remoteId, event);
+      } else {
+        throw error;
+      }
     }
   }
 }

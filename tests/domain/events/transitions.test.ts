@@ -32,18 +32,18 @@ describe('applyEdit', () => {
     ['pending', 'pending'],
     ['conflict', 'conflict'],
   ])('a new title leaves a %s event %s', (syncState, expectedState) => {
-    const events = editEvent(buildSyncedEvent({ syncState }), { title: 'Doctor' });
-    expect(events).toMatchObject([{ title: 'Doctor', syncState: expectedState, updatedAt: CONTEXT.now }]);
+    const edited = editEvent(buildSyncedEvent({ syncState }), { title: 'Doctor' });
+    expect(edited).toMatchObject({ title: 'Doctor', syncState: expectedState, updatedAt: CONTEXT.now });
   });
 
   test('a new reminder needs no upload', () => {
-    const events = editEvent(buildSyncedEvent(), { reminderMinutes: 30 });
-    expect(events).toMatchObject([{ reminderMinutes: 30, syncState: 'synced' }]);
+    const edited = editEvent(buildSyncedEvent(), { reminderMinutes: 30 });
+    expect(edited).toMatchObject({ reminderMinutes: 30, syncState: 'synced' });
   });
 
   test('an edit under another account stays with the original account', () => {
-    const events = editEvent(buildSyncedEvent(), { title: 'Doctor' }, { accountEmail: 'other@example.com' });
-    expect(events).toMatchObject([{ syncState: 'pending', accountEmail: ACCOUNT_EMAIL }]);
+    const edited = editEvent(buildSyncedEvent(), { title: 'Doctor' }, { accountEmail: 'other@example.com' });
+    expect(edited).toMatchObject({ syncState: 'pending', accountEmail: ACCOUNT_EMAIL });
   });
 });
 
@@ -57,36 +57,41 @@ describe('applyEdit after a sync changed the event in the open editor', () => {
   }
 
   test('keeps the remote change when only the reminder was edited', () => {
-    expect(saveOver(current, { reminderMinutes: 10 })).toMatchObject([{ notes: 'Bring X-rays', syncState: 'synced' }]);
+    expect(saveOver(current, { reminderMinutes: 10 })).toMatchObject({ notes: 'Bring X-rays', syncState: 'synced' });
   });
 
   test('keeps both versions when the content was edited', () => {
-    expect(saveOver(current, { title: 'Doctor' })).toMatchObject([
-      { title: 'Doctor', syncState: 'conflict', conflictingVersion: { etag: '"2"', content: remoteContent } },
-    ]);
+    expect(saveOver(current, { title: 'Doctor' })).toMatchObject({
+      title: 'Doctor',
+      syncState: 'conflict',
+      conflictingVersion: { etag: '"2"', content: remoteContent },
+    });
+  });
+
+  test('stays based on the opened version, so that a later upload cannot overwrite the remote change', () => {
+    const edited = saveOver(current, { title: 'Doctor', syncEnabled: false });
+    expect(edited).toMatchObject({ remoteEtag: original.remoteEtag, remoteContent: original.remoteContent });
   });
 
   test('creates the event again when it was removed', () => {
-    expect(saveOver(null, { title: 'Doctor' })).toMatchObject([{ title: 'Doctor', syncState: 'pending' }]);
+    expect(saveOver(null, { title: 'Doctor' })).toMatchObject({ title: 'Doctor', syncState: 'pending' });
   });
 });
 
 describe('turning sync off', () => {
   test('keeps the link when the copy stays in Google', () => {
-    const events = editEvent(buildSyncedEvent(), { syncEnabled: false });
-    expect(events).toMatchObject([{ syncState: 'local', remoteId: 'remote1' }]);
+    const edited = editEvent(buildSyncedEvent(), { syncEnabled: false });
+    expect(edited).toMatchObject({ syncState: 'local', remoteId: 'remote1' });
   });
 
-  test('moves the link to a tombstone when the copy is removed from Google', () => {
-    expect(editEvent(buildSyncedEvent(), { syncEnabled: false }, { removeFromGoogle: true })).toMatchObject([
-      { id: 'event-1', syncState: 'local', remoteId: null, isDeleted: false },
-      { id: '0a1b-2c3d', syncState: 'deletePending', remoteId: 'remote1', isDeleted: true },
-    ]);
+  test('keeps the event while the removal of its copy is pending', () => {
+    const edited = editEvent(buildSyncedEvent(), { syncEnabled: false }, { removeFromGoogle: true });
+    expect(edited).toMatchObject({ id: 'event-1', syncState: 'deletePending', remoteId: 'remote1', isDeleted: false });
   });
 
   test('drops the link of an event that was never sent', () => {
-    const events = editEvent(UNSENT_EVENT, { syncEnabled: false }, { removeFromGoogle: true });
-    expect(events).toMatchObject([{ syncState: 'local', remoteId: null }]);
+    const edited = editEvent(UNSENT_EVENT, { syncEnabled: false }, { removeFromGoogle: true });
+    expect(edited).toMatchObject({ syncState: 'local', remoteId: null });
   });
 });
 
@@ -94,12 +99,12 @@ describe('turning sync on again', () => {
   const event = buildSyncedEvent({ syncEnabled: false, syncState: 'local' });
 
   test('resumes the link in the same account', () => {
-    expect(editEvent(event, { syncEnabled: true })).toMatchObject([{ syncState: 'pending', remoteId: 'remote1' }]);
+    expect(editEvent(event, { syncEnabled: true })).toMatchObject({ syncState: 'pending', remoteId: 'remote1' });
   });
 
   test('creates a link in another account', () => {
-    const events = editEvent(event, { syncEnabled: true }, { accountEmail: 'other@example.com' });
-    expect(events).toMatchObject([{ accountEmail: 'other@example.com', remoteId: '0a1b2c3d', remoteEtag: null }]);
+    const edited = editEvent(event, { syncEnabled: true }, { accountEmail: 'other@example.com' });
+    expect(edited).toMatchObject({ accountEmail: 'other@example.com', remoteId: '0a1b2c3d', remoteEtag: null });
   });
 });
 

@@ -44,6 +44,10 @@ function createUserActions(app, expectedTitles) {
       expectedTitles.delete(event.title);
       await app.deleteEvent(event);
     },
+    toggleSync: async (selector) => {
+      const event = selectItem(app.listEvents(), selector);
+      if (event) await app.editEvent(event, { syncEnabled: !event.syncEnabled }, { removeFromGoogle: true });
+    },
     createRemotely: () => {
       const summary = replaceTitle();
       app.calendar.insertEvent(buildGoogleEvent({ summary, description: summary }));
@@ -80,7 +84,7 @@ const NETWORK_OUTCOMES = {
 const edits = fc.record({
   action: fc.oneof(
     fc.constantFrom('editLocally', 'editRemotely'),
-    fc.constantFrom('createLocally', 'createRemotely', 'deleteLocally', 'deleteRemotely'),
+    fc.constantFrom('createLocally', 'createRemotely', 'deleteLocally', 'deleteRemotely', 'toggleSync'),
   ),
   selector: fc.nat(100),
 });
@@ -137,9 +141,10 @@ test('random edits and network failures converge with nothing lost or duplicated
     for (const round of [...plan, faultFreeRound, faultFreeRound]) await runRound(app, actions, round);
 
     const events = app.listEvents();
+    const syncedEvents = events.filter(({ syncEnabled }) => syncEnabled);
     const remoteEvents = app.calendar.listActiveEvents();
     expect(app.getEvents().listUnsyncedEvents()).toEqual([]);
-    expect(events.map(describeLocalEvent).sort()).toEqual(remoteEvents.map(describeRemoteEvent).sort());
+    expect(syncedEvents.map(describeLocalEvent).sort()).toEqual(remoteEvents.map(describeRemoteEvent).sort());
     expect(events.map(({ title }) => title)).toEqual(expect.arrayContaining([...expectedTitles]));
     expect(new Set(events.map(({ notes }) => notes)).size).toBe(events.length);
   });
