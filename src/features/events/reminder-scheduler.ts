@@ -15,6 +15,12 @@ export type ReminderScheduler = {
   updateNotifications: (source: ReminderSource) => Promise<void>;
 };
 
+/** Like `Promise.all`, but rejects only after every call has settled, so that no call outlives its update. */
+async function settleCalls(calls: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(calls);
+  await Promise.all(calls);
+}
+
 export function createReminderScheduler({ notifier, clock }: Pick<Services, 'notifier' | 'clock'>): ReminderScheduler {
   const runExclusively = pLimit(1);
   // Not persisted, so each launch schedules everything again: Android drops the alarms of a force-stopped app,
@@ -35,18 +41,25 @@ export function createReminderScheduler({ notifier, clock }: Pick<Services, 'not
     signaturesById.set(notification.id, signature);
   }
 
-  async function updateNotifications({ events, timeZone, buildNotification }: ReminderSource): Promise<void> {
+  async function scheduleReminders(reminders: Reminder[], source: ReminderSource): Promise<void> {
+    if (reminders.length === 0 || (await resolvePermission()) !== 'granted') return;
+    const notifications = reminders.map(source.buildNotification);
+    await settleCalls(notifications.map((notification) => scheduleIfChanged(notification, source.timeZone)));
+  }
+
+  async function updateNotifications(source: ReminderSource): Promise<void> {
+    const { events, timeZone } = source;
     const scheduledIds = await notifier.listScheduledIds();
     for (const id of signaturesById.keys()) {
       if (!scheduledIds.includes(id)) signaturesById.delete(id);
     }
 
     const plan = reconcileReminders({ events: events.listEvents(), scheduledIds, now: clock.getNow(), timeZone });
-    await Promise.all(plan.obsoleteIds.map((id) => notifier.cancelNotification(id)));
-    if (plan.upcomingReminders.length === 0 || (await resolvePermission()) !== 'granted') return;
-    await Promise.all(
-      plan.upcomingReminders.map((reminder) => scheduleIfChanged(buildNotification(reminder), timeZone)),
-    );
+    try {
+      await settleCalls(plan.obsoleteIds.map((id) => notifier.cancelNotification(id)));
+    } finally {
+      await scheduleReminders(plan.upcomingReminders, source);
+    }
   }
 
   return { updateNotifications: (source) => runExclusively(updateNotifications, source) };

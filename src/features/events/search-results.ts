@@ -15,7 +15,8 @@ export function listSearchSections(
   timeZone: string,
 ): SearchSection[] {
   const todayStart = getCivilDay(today, timeZone).start;
-  const isUpcoming = (event: CalendarEvent): boolean => event.end >= (event.allDay ? today : todayStart);
+  const isUpcoming = ({ allDay, start, end }: CalendarEvent): boolean =>
+    allDay ? end >= today : start >= todayStart || end > todayStart;
   const results =
     query.trim() === '' ? sortEvents(events.filter(isUpcoming), timeZone) : searchEvents(events, query, timeZone);
 

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { listIntegers } from '@/domain/arrays';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { createReminderScheduler } from '@/features/events/reminder-scheduler';
@@ -7,6 +9,7 @@ import { buildEvent } from '@tests/support/events';
 
 const NOW = Date.parse('2027-01-14T09:41+05:30');
 const EVENT = buildEvent({ reminderMinutes: 0 });
+const OTHER_EVENT = { ...EVENT, id: 'event-2', title: 'Music class' };
 
 function buildNotification({ event, fireAt, notificationId }) {
   return { id: notificationId, title: event.title, body: '', fireAt, date: '2027-01-15', channelName: 'Reminders' };
@@ -101,6 +104,28 @@ describe('createReminderScheduler', () => {
     await expect(updateNotifications([EVENT])).rejects.toThrow('alarm refused');
     await updateNotifications([EVENT]);
     expect(listTitles('scheduled')).toEqual(['Dentist']);
+  });
+
+  it('schedules a new notification when a cancellation fails', async () => {
+    const { updateNotifications, notifier, listTitles } = createScheduler();
+    await updateNotifications([EVENT]);
+    jest.spyOn(notifier, 'cancelNotification').mockRejectedValue(new Error('cancel refused'));
+    await expect(updateNotifications([OTHER_EVENT])).rejects.toThrow('cancel refused');
+    expect(listTitles('scheduled')).toContain('Music class');
+  });
+
+  it('cancels a notification whose call was still running when another call failed', async () => {
+    const notifier = createFakeNotifier({ permission: 'granted' });
+    const { scheduleNotification } = notifier;
+    const { updateNotifications, scheduleSpy, listTitles } = createScheduler(notifier);
+    scheduleSpy
+      .mockRejectedValueOnce(new Error('alarm refused'))
+      .mockImplementationOnce((notification) => setImmediate(notification).then(scheduleNotification));
+
+    await Promise.allSettled([updateNotifications([EVENT, OTHER_EVENT]), updateNotifications([])]);
+    await setImmediate();
+
+    expect(listTitles('scheduled')).toEqual([]);
   });
 
   it('delivers each of 100 reminders once, with at most 48 scheduled at a time', async () => {

@@ -1,5 +1,5 @@
 import { getNotesExcerpt, listSearchSections } from '@/features/events/search-results';
-import { buildEvent } from '@tests/support/events';
+import { buildEvent, buildTimedSchedule } from '@tests/support/events';
 
 describe('listSearchSections', () => {
   const events = ['2027-01-20', '2027-01-01', '2027-01-14', '2027-01-13'].map((date) =>
@@ -20,6 +20,11 @@ describe('listSearchSections', () => {
 
   it('lists only upcoming events for a blank query', () => {
     expect(listSectionDates(' ')).toEqual({ upcoming: ['2027-01-14', '2027-01-20'] });
+  });
+
+  it('lists an event that ended at the last midnight as past', () => {
+    const event = buildEvent(buildTimedSchedule('2027-01-13T22:00+05:30', '2027-01-14T00:00+05:30'));
+    expect(listSearchSections([event], 'dentist', '2027-01-14', 'Asia/Kolkata')).toMatchObject([{ key: 'past' }]);
   });
 });
 
