@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createStore } from 'zustand';
 
-import type { Connectivity } from '@/platform';
+import { type Connectivity, subscribeToForeground } from '@/platform';
 
 export function createNativeConnectivity(): Connectivity {
   const store = createStore<boolean>(() => true);
@@ -10,6 +10,8 @@ export function createNativeConnectivity(): Connectivity {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   // `isConnected` is null while the state is unknown, and requests are then attempted.
   NetInfo.addEventListener(({ isConnected }) => store.setState(isConnected !== false));
+  // iOS reports no change that happens while the app is suspended.
+  subscribeToForeground(() => void NetInfo.refresh());
 
   return { isOnline: store.getState, subscribe: store.subscribe };
 }
