@@ -13,6 +13,7 @@ import { FirstLaunchSheet, useLocationRefresh } from '@/features/places';
 import type { RouteParams } from '@/shared/navigation';
 import { ANIMATION_MS, useColors } from '@/shared/theme';
 
+import { STACK_OPTIONS } from './stack-options';
 import { TabNavigator } from './TabNavigator';
 
 type RootParams = Pick<RouteParams, 'EventEditor'> & {
@@ -44,7 +45,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {eventScreens.EventEditor && (
           <Stack.Screen

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/shared/theme';
-import { Icon, Text, Touchable } from '@/shared/ui';
+import { Icon, TAB_LIST_ROLE, Text, Touchable } from '@/shared/ui';
 
 import { TABS } from './tabs';
 
@@ -13,7 +13,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
 
   return (
-    <View role="tablist" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_LIST_ROLE} testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, tabIndex) => {
         const { name, icon, selectedIcon } = TABS.find((tab) => tab.name === route.name) ?? TABS[0];
         const label = t(`common.tabs.${name}`);

@@ -14,6 +14,8 @@ import { trainScreens } from '@/features/trains';
 import { worldClockScreens } from '@/features/world-clock';
 import type { RouteName, RouteParams } from '@/shared/navigation';
 
+import { STACK_OPTIONS } from './stack-options';
+
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export const SCREENS = {
@@ -33,7 +35,7 @@ export const SCREENS = {
 /** The stack of one tab. Every tab holds every screen, so a screen opens in the tab that the user is in. */
 export function TabStack({ initialRouteName }: { initialRouteName: RouteName }): ReactElement {
   return (
-    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={STACK_OPTIONS}>
       {Object.entries(SCREENS)
         .filter(([name]) => name !== 'EventEditor')
         .map(([name, component]) => (

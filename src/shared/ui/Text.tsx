@@ -37,6 +37,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
+      minimumFontScale={0.7}
       {...textProps}
       style={[
         styles.text,

@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useS
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PAGE_MARGIN, RADIUS, useColors } from '@/shared/theme';
+import { CARD_GAP, PAGE_MARGIN, RADIUS, useColors } from '@/shared/theme';
 
 import type { Action } from './Banner';
 import { Text } from './Text';
@@ -29,7 +29,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={CARD_GAP - TAB_BAR_CLEARANCE}
+        style={[StyleSheet.absoluteFill, styles.overlay]}
+      >
         {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
       </KeyboardAvoidingView>
     </ToastContext>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { createThemedStyles } from '@/shared/theme';
 
 import { CompactView } from './CompactView';
+import { TAB_LIST_ROLE } from './tab-list-role';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,7 @@ export function UnderlineTabs<Value extends string>({ tabs, value, onChange }: P
   const styles = useStyles();
 
   return (
-    <CompactView role="tablist" style={styles.list}>
+    <CompactView {...TAB_LIST_ROLE} style={styles.list}>
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
         return (

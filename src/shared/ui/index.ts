@@ -35,6 +35,7 @@ export * from './SelectRow';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './SwitchRow';
+export * from './tab-list-role';
 export * from './Text';
 export * from './TextField';
 export * from './TextInput';
