@@ -1,6 +1,7 @@
 import type { GeoLocation } from '@/domain/places';
 import { DAY_MS, getCivilDay, type Instant, type Interval, type IsoDate, toInstant } from '@/domain/time';
 
+import { cacheByDay } from './day-cache';
 import { findSkyEvent, type SkyEvent } from './horizon';
 
 /** Every event recurs within this time, even at the poles. */
@@ -11,22 +12,24 @@ export function findDayEvent(event: SkyEvent, date: IsoDate, place: GeoLocation)
   return findSkyEvent(event, getCivilDay(date, place.timeZone), place);
 }
 
+export const findSunrise = cacheByDay((date, place) => findDayEvent('sunrise', date, place));
+
 export function getLocalNoon(date: IsoDate, place: GeoLocation): Instant {
   return toInstant(`${date}T12:00`, place.timeZone);
 }
 
 /** Returns the instant whose tithi and nakshatra `date` takes: sunrise, or local noon when there is none. */
 export function findAlmanacDayStart(date: IsoDate, place: GeoLocation): Instant {
-  return findDayEvent('sunrise', date, place) ?? getLocalNoon(date, place);
+  return findSunrise(date, place) ?? getLocalNoon(date, place);
 }
 
 /** Returns the interval from the sunrise of `date` to the following sunset, or `null` when either is missing. */
-export function findDaylight(date: IsoDate, place: GeoLocation): Interval | null {
-  const sunrise = findDayEvent('sunrise', date, place);
+export const findDaylight = cacheByDay((date, place): Interval | null => {
+  const sunrise = findSunrise(date, place);
   if (sunrise === null) return null;
   const sunset = findSkyEvent('sunset', { start: sunrise, end: sunrise + DAY_MS }, place);
   return sunset === null ? null : { start: sunrise, end: sunset };
-}
+});
 
 /** Returns the first `event` from `instant` on. */
 export function findNextSkyEvent(event: SkyEvent, instant: Instant, place: GeoLocation): Instant {

@@ -8,7 +8,7 @@ import { findNextElementStart } from './elements';
 import { computeSkyPosition, findCivilTwilight, findSolarNoon } from './ephemeris';
 import { findSkyEvent, getEventBody, type SkyEventTime } from './horizon';
 import { PURNIMA_INDEX } from './numbering';
-import { findDayEvent, findDaylight } from './rise-set';
+import { findDaylight, findSunrise } from './rise-set';
 import { getBrahmaMuhurta } from './segments';
 import { listSkyEvents } from './sky-events';
 
@@ -46,7 +46,7 @@ function computeDirection({ event, instant }: SkyEventTime, place: GeoLocation):
 }
 
 export const computeSkyDetails = cacheByDay((date, place): SkyDetails => {
-  const sunrise = findDayEvent('sunrise', date, place);
+  const sunrise = findSunrise(date, place);
   const solarNoon = findSolarNoon(getCivilDay(date, place.timeZone).start, place);
   const dayLengthMs = findDayLengthMs(date, place);
   const previousLengthMs = findDayLengthMs(getPreviousCivilDate(date, place.timeZone), place);
