@@ -67,3 +67,6 @@ export function createRowListSchema<Row>(rowSchema: z.ZodType<Row>): z.ZodType<R
 export function createOptionalSchema<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> {
   return schema.nullable().default(null).catch(null);
 }
+
+export const textSchema = z.string().trim().min(1);
+export const optionalTextSchema = createOptionalSchema(textSchema);

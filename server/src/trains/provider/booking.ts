@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { createOptionalSchema, createRowListSchema } from '@/feeds/upstream';
+import { createOptionalSchema, createRowListSchema, optionalTextSchema, textSchema } from '@/feeds/upstream';
 import { bookingSchema, trainNumberSchema } from '@/trains/schemas';
 
-import { optionalTextSchema, providerStationSchema, textSchema } from './fields';
+import { providerStationSchema } from './fields';
 import { passengerRowSchema } from './passenger';
 
 const optionalStationSchema = createOptionalSchema(providerStationSchema);

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { createRowListSchema } from '@/feeds/upstream';
+import { createRowListSchema, textSchema } from '@/feeds/upstream';
 import { type DirectTrain, timeSchema, trainNumberSchema } from '@/trains/schemas';
 import { toMinutes } from '@/trains/stop-time';
 
-import { dayOffsetSchema, providerStationSchema, runningDaysSchema, textSchema } from './fields';
+import { dayOffsetSchema, providerStationSchema, runningDaysSchema } from './fields';
 
 const rowSchema = z.object({
   train: z.object({ number: trainNumberSchema, name: textSchema, runDays: runningDaysSchema }),

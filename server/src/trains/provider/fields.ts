@@ -1,14 +1,11 @@
 // Fields that several of the provider's responses share.
 import { z } from 'zod';
 
-import { createOptionalSchema } from '@/feeds/upstream';
+import { createOptionalSchema, optionalTextSchema, textSchema } from '@/feeds/upstream';
 import type { Station } from '@/trains/schemas';
 
 /** The provider's weekday names, by weekday index. */
 export const WEEKDAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-
-export const textSchema = z.string().trim().min(1);
-export const optionalTextSchema = createOptionalSchema(textSchema);
 
 /** The provider numbers the day of departure from the origin 1. */
 export const dayOffsetSchema = z

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
-import { createOptionalSchema } from '@/feeds/upstream';
+import { createOptionalSchema, optionalTextSchema } from '@/feeds/upstream';
 import type { Passenger, Reservation } from '@/trains/schemas';
-
-import { optionalTextSchema } from './fields';
 
 /** Matches `CNF/A2/10/UB/GN` and `RAC/S4/31`. The last part of a status can be a quota, so berth codes are listed. */
 const BERTH_PATTERN = /^[A-Z]+\/(?<coach>[A-Z]+\d*)\/(?<berthNumber>[1-9]\d*)(\/(?<berthCode>LB|MB|UB|SL|SM|SU)\b)?/;

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
+import { optionalTextSchema } from '@/feeds/upstream';
 import type { Station } from '@/trains/schemas';
-
-import { optionalTextSchema } from './fields';
 
 function toStations(namesByCode: Record<string, string | null>): Station[] {
   return Object.entries(namesByCode).flatMap(([code, name]) => (name === null ? [] : [{ code, name }]));

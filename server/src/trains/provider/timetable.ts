@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { createOptionalSchema, createRowListSchema } from '@/feeds/upstream';
+import { createOptionalSchema, createRowListSchema, optionalTextSchema, textSchema } from '@/feeds/upstream';
 import { type StopTime, timeSchema, type Timetable, trainNumberSchema, type TrainStop } from '@/trains/schemas';
 
-import { dayOffsetSchema, optionalTextSchema, providerStationSchema, runningDaysSchema, textSchema } from './fields';
+import { dayOffsetSchema, providerStationSchema, runningDaysSchema } from './fields';
 
 /** The origin's arrival and the terminus's departure are either omitted or `null`. */
 const routeRowSchema = z.object({

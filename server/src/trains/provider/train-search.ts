@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { createRowListSchema } from '@/feeds/upstream';
+import { createRowListSchema, optionalTextSchema, textSchema } from '@/feeds/upstream';
 import { trainNumberSchema, type TrainSummary } from '@/trains/schemas';
 
-import { buildStation, optionalTextSchema, textSchema } from './fields';
+import { buildStation } from './fields';
 
 const rowSchema = z.object({
   number: trainNumberSchema,
