@@ -39,13 +39,26 @@ test('counts across instances', async () => {
   expect(response.status).toBe(429);
 });
 
-test('counts each forwarded address separately behind a trusted proxy', async () => {
+test.each([
+  ['203.0.113.1', '203.0.113.2'],
+  ['::ffff:203.0.113.1', '::ffff:203.0.113.2'],
+  ['2001:db8:0:1::1', '2001:db8:0:2::1'],
+])('counts the forwarded addresses %s and %s separately', async (firstAddress, secondAddress) => {
   const server = await startLimitedServer({ TRUST_PROXY: '1' });
-  await postFrom(server, '203.0.113.1');
+  await postFrom(server, firstAddress);
 
-  const response = await postFrom(server, '203.0.113.2');
+  const response = await postFrom(server, secondAddress);
 
   expect(response.status).toBe(202);
+});
+
+test('counts the addresses of one IPv6 /64 together', async () => {
+  const server = await startLimitedServer({ TRUST_PROXY: '1' });
+  await postFrom(server, '2001:db8:0:1::1');
+
+  const response = await postFrom(server, '2001:db8:0:1:ffff::2');
+
+  expect(response.status).toBe(429);
 });
 
 test('ignores X-Forwarded-For by default', async () => {
