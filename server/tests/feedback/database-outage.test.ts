@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { startDatabaseProxy } from '@tests/support/database-proxy';
 import {
@@ -49,6 +49,19 @@ test('sends no second mail when the database goes down just as SMTP accepts the 
 
   await sleep(outageDurationMs);
   proxy.endOutage();
+
+  await waitForDelivery(database, feedback.id);
+  expect(smtp.getMails(feedback.id)).toHaveLength(1);
+});
+
+test('resumes delivery after its database connections stop responding', async () => {
+  const proxy = await startDatabaseProxy(database);
+  const { server, smtp } = await startServerWithSmtp(proxy);
+  const feedback = buildFeedback();
+  proxy.suspendConnections();
+  onTestFinished(proxy.startOutage);
+
+  await expect.poll(() => postFeedback(server, feedback)).toMatchObject({ status: 202 });
 
   await waitForDelivery(database, feedback.id);
   expect(smtp.getMails(feedback.id)).toHaveLength(1);
