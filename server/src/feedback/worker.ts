@@ -1,5 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import pRetry from 'p-retry';
 import type { JobWithMetadata } from 'pg-boss';
 
@@ -19,6 +19,13 @@ const WORK_OPTIONS = {
   burstWhenBatchFull: true,
   includeMetadata: true,
 } as const;
+
+/** Requires TLS when `smtpUrl` has a password, unless its query sets `requireTLS` itself. */
+function openSmtpTransport(smtpUrl: string): Transporter {
+  const { password, searchParams } = new URL(smtpUrl);
+  const requireTLS = password !== '' && !searchParams.has('requireTLS');
+  return createTransport({ url: smtpUrl, requireTLS, pool: true, maxConnections: SMTP_CONNECTION_COUNT });
+}
 
 async function findUndeliveredMessage(database: Database, messageId: string): Promise<FeedbackMessage | undefined> {
   const [message] = await database
@@ -43,7 +50,7 @@ export async function startDeliveryWorker(
   config: Config,
   logger: Logger,
 ): Promise<void> {
-  const transport = createTransport({ url: config.SMTP_URL, pool: true, maxConnections: SMTP_CONNECTION_COUNT });
+  const transport = openSmtpTransport(config.SMTP_URL);
   jobQueue.once('stopped', () => transport.close());
 
   async function deliverMessage({ data, signal, retryCount, retryLimit }: JobWithMetadata<DeliveryJob>): Promise<void> {
