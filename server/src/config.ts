@@ -4,15 +4,18 @@ const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const rateLimitSchema = z.coerce.number().int().positive();
 
 const mailboxSchema = z
-  .string()
-  .regex(/^([^\s<>@]+@[^\s<>@]+|.*<[^\s<>@]+@[^\s<>@]+>)$/, 'Expected name@example.com or Name <name@example.com>');
+  .string('Expected name@example.com or Name <name@example.com>')
+  .regex(/^([^\s<>@]+@[^\s<>@]+|.*<[^\s<>@]+@[^\s<>@]+>)$/);
 
 const configSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected postgres://user:password@host:port/database' }),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z.coerce.number('Expected the number of reverse proxies').int().min(0).default(0),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'Expected smtps://user:password@host:port, or the same with smtp://',
+  }),
   FEEDBACK_FROM: mailboxSchema,
   FEEDBACK_TO: mailboxSchema,
   RAIL_API_URL: httpUrlSchema.default('https://api.railradar.in/v1'),
