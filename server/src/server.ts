@@ -3,7 +3,7 @@ import type { Config } from '@/config';
 import { openDatabase } from '@/db/database';
 import { startJobQueue } from '@/db/job-queue';
 import { applyMigrations } from '@/db/migrate';
-import { createDeliveryQueue } from '@/feedback/queue';
+import { createDeliveryQueue, DELIVERY_TIMEOUT_SECONDS } from '@/feedback/queue';
 import { startDeliveryWorker } from '@/feedback/worker';
 import { type RunningServer, startHttpServer } from '@/http/listen';
 import { createLogger, type Logger } from '@/logger';
@@ -27,7 +27,8 @@ export async function startServer(config: Config, logger: Logger = createLogger(
     url: httpServer.url,
     async stop() {
       await httpServer.stop();
-      await jobQueue.stop();
+      // After `timeout`, pg-boss releases an active job, and another instance would send its mail again.
+      await jobQueue.stop({ timeout: DELIVERY_TIMEOUT_SECONDS * 1000 });
       await database.$client.end();
       logger.info('stopped');
     },

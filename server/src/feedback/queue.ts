@@ -9,12 +9,16 @@ import { feedbackMessages } from './tables';
 
 export const DELIVERY_QUEUE = 'feedback-delivery';
 
+/** Exceeds nodemailer's 10-minute timeout for an SMTP reply. */
+export const DELIVERY_TIMEOUT_SECONDS = 15 * 60;
+
 const DELIVERY_OPTIONS: QueueOptions = {
   // The delay doubles from 5 seconds to 15 minutes, so 400 retries span four days.
   retryDelay: 5,
   retryBackoff: true,
   retryDelayMax: 15 * 60,
   retryLimit: 400,
+  expireInSeconds: DELIVERY_TIMEOUT_SECONDS,
   // Releases the job of an instance that crashed.
   heartbeatSeconds: 60,
 };

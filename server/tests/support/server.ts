@@ -6,6 +6,7 @@ import { runWithClient } from '@/db/database';
 import { createLogger } from '@/logger';
 import { startServer } from '@/server';
 import { createTemporaryDatabase } from '@dev/databases';
+import { startServerProcess } from '@dev/server-process';
 
 export const DEFAULT_ENVIRONMENT = {
   PORT: '0',
@@ -49,4 +50,11 @@ export async function startTestServer(database, environment = {}) {
   onTestFinished(stop);
 
   return { url: server.url, request: supertest(server.url), getLogText: () => logLines.join(''), stop };
+}
+
+/** Starts the production entry point in a child process, for a test that sends it a signal. */
+export async function startTestProcess(database, environment) {
+  const { url, stop } = await startServerProcess({ DATABASE_URL: database.url, ...environment });
+  onTestFinished(() => stop());
+  return { request: supertest(url), stop };
 }
