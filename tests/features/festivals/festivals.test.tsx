@@ -79,6 +79,13 @@ describe('the sheet of a festival or observance', () => {
     expect(screen.getByText(/noon stands for sunrise/)).toBeOnTheScreen();
   });
 
+  test("names the place's zone in the event's notes when the device is in another", async () => {
+    await renderApp({ place: EDISON });
+    await pressControl('Putrada Ekadashi');
+    await pressControl('Add to calendar');
+    expect(await screen.findByDisplayValue(/Times are for Edison \(EST, UTC−5\)/)).toBeOnTheScreen();
+  });
+
   test('adds it as an event with a reminder on the day before', async () => {
     const { notifier } = await renderApp();
     await pressControl('Putrada Ekadashi');

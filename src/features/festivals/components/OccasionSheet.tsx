@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { findSolarDay, type Occasion } from '@/domain/almanac/regional';
 import type { NamedLocation } from '@/domain/places';
-import { getUtcOffsetMs } from '@/domain/time';
 import { listOccasionDetails } from '@/features/festivals/occasion-details';
 import { explainReason, getSubjectName } from '@/features/festivals/reason-text';
 import { useRegionalDateLabel } from '@/features/festivals/use-regional-labels';
 import { usePlaceName } from '@/features/places';
-import { useDeviceTimeZone } from '@/platform';
-import { formatZoneName, useFormatters } from '@/shared/i18n';
+import { useForeignZoneName, useFormatters } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, Card, DetailRow, RowCard, Sheet, Text } from '@/shared/ui';
 
@@ -27,15 +25,16 @@ export function OccasionSheet({ title, occasion, place, onClose }: Props): React
   const navigation = useAppNavigation();
   const context = { ...useFormatters(), t, place };
   const placeName = usePlaceName(place);
-  const deviceTimeZone = useDeviceTimeZone();
   const { date, reason } = occasion;
   const regionalDate = useRegionalDateLabel(date);
   const details = listOccasionDetails(occasion, context);
-  const { start, isPolar } = findSolarDay(date, place);
-  const isInOtherZone = getUtcOffsetMs(start, place.timeZone) !== getUtcOffsetMs(start, deviceTimeZone);
+  const { isPolar } = findSolarDay(date, place);
+  const zoneName = useForeignZoneName(date, place);
+  const zoneNote = zoneName && t('festivals.sheet.zone', { place: placeName, zone: zoneName });
 
   function openEventEditor(): void {
-    const notes = details.map(({ label, value }) => `${label}: ${value}`).join('\n');
+    const detailLines = details.map(({ label, value }) => `${label}: ${value}`);
+    const notes = (zoneNote ? [...detailLines, zoneNote] : detailLines).join('\n');
     onClose();
     navigation.navigate('EventEditor', { date, title, notes, allDay: true, reminderMinutes: DAY_BEFORE_MINUTES });
   }
@@ -67,9 +66,9 @@ export function OccasionSheet({ title, occasion, place, onClose }: Props): React
           <DetailRow key={label} label={label} value={value} />
         ))}
       </RowCard>
-      {isInOtherZone && (
+      {zoneNote && (
         <Text variant="caption" color="textMuted">
-          {t('festivals.sheet.zone', { place: placeName, zone: formatZoneName(start, place.timeZone) })}
+          {zoneNote}
         </Text>
       )}
       <Button label={t('common.addToCalendar')} icon={AddIcon} onPress={openEventEditor} />
