@@ -1,7 +1,9 @@
-import { findFestivals } from '@/domain/almanac/regional';
+import { findFestivals } from '@/domain/almanac';
+import { FESTIVAL_RULES } from '@/domain/almanac/regional';
 import { groupBy } from '@/domain/arrays';
 import { countDaysBetween, parseDate } from '@/domain/time';
 import published from '@tests/fixtures/festival-dates.json';
+import { APIA, KIRITIMATI, NORTH_POLE, REYKJAVIK } from '@tests/fixtures/locations';
 
 import { AUCKLAND, CHENNAI, DELHI, EDISON, findFestival, KOCHI } from './helpers';
 
@@ -101,6 +103,13 @@ describe('other places', () => {
   test('Maha Shivaratri 2024 is a day later in Auckland than in Delhi', () => {
     const dates = [DELHI, AUCKLAND].map((place) => findFestival('mahaShivaratri', 2024, place).date);
     expect(dates).toEqual(['2024-03-08', '2024-03-09']);
+  });
+});
+
+describe.each(Object.entries({ APIA, KIRITIMATI, NORTH_POLE, REYKJAVIK }))('%s', (_name, place) => {
+  test.each([1900, 2100])('%i has one id and date for each festival', (year) => {
+    const expectedFestivals = FESTIVAL_RULES.map(({ id }) => ({ id, date: expect.stringMatching(`^${year}-`) }));
+    expect(new Set(findFestivals(year, place))).toEqual(new Set(expectedFestivals));
   });
 });
 
