@@ -1,8 +1,9 @@
 import { getItem, listIntegers } from '@/domain/arrays';
 
 import { type City, type CityTable, getCity } from './city-table';
+import type { Locality } from './place';
 import { findByPrefix } from './prefix-index';
-import { splitSearchWords, toPhoneticKey } from './search-key';
+import { splitSearchWords, toPhoneticKey, toSearchKey } from './search-key';
 
 const MAX_RESULT_COUNT = 30;
 const MAX_WORD_COUNT = 12;
@@ -68,4 +69,11 @@ export function searchCities(table: CityTable, query: string): City[] {
     .sort(([, firstScore], [, secondScore]) => secondScore - firstScore)
     .slice(0, MAX_RESULT_COUNT)
     .map(([cityIndex]) => getCity(table, cityIndex));
+}
+
+/** Returns the `localities` that were entered by coordinates and whose name contains `query`. */
+export function searchCustomLocalities(localities: Locality[], query: string): Locality[] {
+  const queryKey = toSearchKey(query);
+  if (queryKey === '') return [];
+  return localities.filter(({ area, name }) => area === null && toSearchKey(name).includes(queryKey));
 }

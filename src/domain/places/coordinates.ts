@@ -17,6 +17,9 @@ export const KM_PER_LATITUDE_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 /** Degrees, then optional minutes and seconds. Only the last number can have a fraction. */
 const ANGLE = /^(\d+ ){0,2}\d+(\.\d+)?$/;
 
+/** The latitude ends in a fraction or a hemisphere, so that `13,08` and `13 05` are not pairs. */
+const COORDINATE_PAIR = /^(.+?(?:\.\d+|[NS]))[\s,]+([^\s,NS].*)$/i;
+
 /** Returns the id of a location. Coordinates that agree to about 10 m have the same id. */
 export function buildLocationId({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(4)},${lon.toFixed(4)}`;
@@ -56,6 +59,12 @@ export function parseCoordinate(text: string, axis: Axis): number | null {
   if (degrees === null || degrees > maxDegrees) return null;
   if (['-', negativeHemisphere].includes(signText)) return 0 - degrees;
   return ['', '+', positiveHemisphere].includes(signText) ? degrees : null;
+}
+
+/** Splits a pair as a maps app copies it, such as `13.08, 80.27` or `13°05'N 80°16'E`. Returns `null` for other text. */
+export function splitCoordinatePair(text: string): Record<Axis, string> | null {
+  const [, lat = '', lon = ''] = COORDINATE_PAIR.exec(text.replace(/[()]/g, '').trim()) ?? [];
+  return parseCoordinate(lat, 'lat') === null || parseCoordinate(lon, 'lon') === null ? null : { lat, lon };
 }
 
 function formatCoordinate(degrees: number, axis: Axis): string {

@@ -1,4 +1,4 @@
-import { computeDistanceKm, parseCoordinate } from '@/domain/places';
+import { computeDistanceKm, parseCoordinate, splitCoordinatePair } from '@/domain/places';
 
 describe('parseCoordinate', () => {
   test.each([
@@ -32,6 +32,22 @@ describe('parseCoordinate', () => {
     ['an exponent', '1e1', 'lon'],
   ] as const)('rejects %s', (_case, text, axis) => {
     expect(parseCoordinate(text, axis)).toBeNull();
+  });
+});
+
+describe('splitCoordinatePair', () => {
+  test.each([
+    ['13.0827, 80.2707', '13.0827', '80.2707'],
+    ['(-33.87,151.21)', '-33.87', '151.21'],
+    ['40.52 -74.41', '40.52', '-74.41'],
+    ['13.08 N, 80.27 E', '13.08 N', '80.27 E'],
+    ['13°04\'57.7"N 80°16\'14.5"E', '13°04\'57.7"N', '80°16\'14.5"E'],
+  ])('splits %j', (text, lat, lon) => {
+    expect(splitCoordinatePair(text)).toEqual({ lat, lon });
+  });
+
+  test.each(['13.08', '13,08', '13 05', '13.08 N', '94.3, 80.27'])('returns null for %j', (text) => {
+    expect(splitCoordinatePair(text)).toBeNull();
   });
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, findControl, openFromMore, pressControl, renderApp } from '@tests/support';
 
@@ -47,6 +47,34 @@ describe('entry by coordinates', () => {
     await fillCoordinates('9° 26′ N', '७७.०८');
     await pressControl('Use this place');
     expect(await findControl('Sabarimala', 'radio')).toHaveTextContent(/9\.43° N, 77\.08° E/);
+  });
+
+  test('finds a saved town by its name', async () => {
+    await fillCoordinates('9.43', '77.08');
+    await pressControl('Use this place');
+    await pressControl('Add a city');
+    await fillField('Search for a city or town', 'sabari');
+    expect(await findControl('Sabarimala, 9.43° N, 77.08° E')).toBeOnTheScreen();
+  });
+
+  test('fills both fields from a pasted pair', async () => {
+    await fillCoordinates('', '9.4346, 77.0814');
+    expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('9.4346');
+    expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('77.0814');
+  });
+
+  test('does not split a pair that is being typed', async () => {
+    await fillCoordinates('9.43, ', '');
+    await fillField('Latitude', '9.43, 7');
+    expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('9.43, 7');
+  });
+
+  test('clears an error once the field is corrected', async () => {
+    await fillCoordinates('94.3', '77.08');
+    await pressControl('Use this place');
+    await screen.findByRole('alert');
+    await fillField('Latitude', '9.43');
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   });
 
   test('suggests the zone of the nearest city', async () => {

@@ -3,7 +3,14 @@ import SearchOffIcon from '@material-symbols/svg-400/rounded/search_off.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type CityTable, listLargestCities, type Locality, searchCities } from '@/domain/places';
+import {
+  type CityTable,
+  listLargestCities,
+  type Locality,
+  searchCities,
+  searchCustomLocalities,
+} from '@/domain/places';
+import { usePlaceSelection } from '@/features/places/use-places';
 import { useDeviceTimeZone } from '@/platform';
 import { Divider, EmptyView, IconCircle, ListRow } from '@/shared/ui';
 
@@ -27,7 +34,8 @@ export function CitySearch({ table, query, onChangeQuery, onSelect, onEnterCoord
   const { t } = useTranslation();
   const deviceTimeZone = useDeviceTimeZone();
   const isQueryEmpty = query.trim() === '';
-  const cities = table ? searchCities(table, query) : [];
+  const savedPlaces = usePlaceSelection((selection) => selection.savedPlaces);
+  const matches = table ? [...searchCustomLocalities(savedPlaces, query), ...searchCities(table, query)] : [];
 
   function renderPlaceholder(): ReactElement {
     if (!table) return <CityListSkeleton />;
@@ -63,10 +71,13 @@ export function CitySearch({ table, query, onChangeQuery, onSelect, onEnterCoord
       label={t('places.picker.search')}
       query={query}
       onChangeQuery={onChangeQuery}
-      data={cities}
-      renderItem={({ item: city }) => <CityRow locality={city} onSelect={onSelect} />}
+      data={matches}
+      keyExtractor={({ id, name }) => `${id} ${name}`}
+      renderItem={({ item }) => (
+        <CityRow locality={item} isSaved={savedPlaces.some(({ id }) => id === item.id)} onSelect={onSelect} />
+      )}
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={table && (isQueryEmpty || cities.length > 0) ? coordinatesLink : undefined}
+      ListFooterComponent={table && (isQueryEmpty || matches.length > 0) ? coordinatesLink : undefined}
     />
   );
 }

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import {
+  type Axis,
   type CityTable,
   customLocalitySchema,
   type Locality,
   MAX_LOCALITY_NAME_LENGTH,
+  splitCoordinatePair,
   suggestTimeZone,
 } from '@/domain/places';
 import { Button, ScrollBody, Text, TextField } from '@/shared/ui';
@@ -29,13 +31,24 @@ const TEXT_FIELDS = [
 export function CoordinatesForm({ table, initialName, onSubmit, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const [isZonePicked, setIsZonePicked] = useState(false);
-  const { control, getValues, setValue, handleSubmit } = useForm({
+  const { control, getValues, setValue, handleSubmit, formState } = useForm({
     resolver: zodResolver(customLocalitySchema),
     defaultValues: { name: initialName.slice(0, MAX_LOCALITY_NAME_LENGTH), lat: '', lon: '', timeZone: '' },
   });
+  const { isSubmitted } = formState;
   const submitForm = handleSubmit((locality) => onSubmit(locality));
 
-  function handleCoordinateChange(): void {
+  function changeText(name: 'name' | Axis, text: string): void {
+    // Splitting a pair that is being typed would send the remaining digits to the wrong field.
+    const isPasted = text.length > getValues(name).length + 1;
+    const pair = name !== 'name' && isPasted ? splitCoordinatePair(text) : null;
+    const options = { shouldValidate: isSubmitted };
+    if (pair) {
+      setValue('lat', pair.lat, options);
+      setValue('lon', pair.lon, options);
+    } else {
+      setValue(name, text, options);
+    }
     onEdit();
     if (!isZonePicked) setValue('timeZone', suggestTimeZone(table, getValues()) ?? '');
   }
@@ -55,7 +68,6 @@ export function CoordinatesForm({ table, initialName, onSubmit, onEdit }: Props)
           key={name}
           control={control}
           name={name}
-          rules={{ onChange: name === 'name' ? onEdit : handleCoordinateChange }}
           render={({ field, fieldState }) => (
             <TextField
               {...inputProps}
@@ -64,7 +76,7 @@ export function CoordinatesForm({ table, initialName, onSubmit, onEdit }: Props)
               label={t(`places.coordinates.labels.${name}`)}
               error={fieldState.error && t(`places.coordinates.errors.${name}`)}
               value={field.value}
-              onChangeText={field.onChange}
+              onChangeText={(text) => changeText(name, text)}
             />
           )}
         />
