@@ -29,3 +29,12 @@ test("choosing a city from the banner shows its times and marks Thursday's sixth
   expect(screen.getAllByRole('button', { name: /^Segment \d/ })).toHaveLength(8);
   expect(screen.getByRole('button', { name: /Rahu Kalam · avoid/ })).toHaveAccessibleName(/^Segment 6,/);
 });
+
+test.each(['denied', 'blocked'])('a fresh install shows the banner when location is %s', async (status) => {
+  await renderApp({ isFreshInstall: true }, { location: createFakeLocation({ status }) });
+
+  await pressControl('Not now');
+  await openTab('Almanac');
+
+  expect(await screen.findByRole('button', { name: 'Use a saved city' })).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import {
   getDefaultPlace,
@@ -53,6 +53,19 @@ export function useLocationRequest(guardWrite: WriteGuard): LocationRequest {
     isLocating: isPending,
     hasFailed: data !== undefined && data.status !== 'granted',
   };
+}
+
+/** While `isEnabled`, calls `onAvailable` when the app returns from the system settings and can read the position. */
+export function useLocationRecovery(isEnabled: boolean, onAvailable: () => void): void {
+  const { location } = useServices();
+  const handleResult = useEffectEvent(({ status }: LocationResult) => {
+    if (isEnabled && status === 'granted') onAvailable();
+  });
+
+  useEffect(() => {
+    if (isEnabled)
+      return subscribeToForeground(() => void location.getPosition().then((result) => handleResult(result)));
+  }, [isEnabled, location]);
 }
 
 /** Without a default place, reads the position at launch and on each return to the foreground, without a dialog. */

@@ -64,6 +64,18 @@ describe('current location', () => {
     expect(await findControl('Chennai, Current location')).toBeOnTheScreen();
   });
 
+  test('replaces the default place once a blocked request is granted in the system settings', async () => {
+    const { location } = await renderApp({}, { location: createFakeLocation({ status: 'blocked' }) });
+    await openFromMore('Saved places');
+    await pressControl('Use my location');
+    await pressControl('Open settings');
+
+    Object.assign(location.values, { status: 'granted', coordinates: MADURAI_COORDINATES });
+    await returnToForeground();
+
+    expect(await findControl('Current location')).toHaveTextContent(/Madurai/);
+  });
+
   test('takes a fix on Retry after a timeout', async () => {
     const { location } = await requestLocationOnAlmanac('timeout');
     location.values.status = 'granted';
@@ -101,6 +113,15 @@ describe('a permission that was revoked after a fix', () => {
     await revokePermissionAfterFix();
     await returnToForeground();
     expect(await findControl('Chennai, Change place')).toBeOnTheScreen();
+  });
+
+  test('can be requested again from the banner', async () => {
+    const { location } = await revokePermissionAfterFix();
+    await returnToForeground();
+    await findControl('Use a saved city');
+    location.values.status = 'granted';
+    await pressControl('Use my location');
+    expect(await findControl('Chennai, Current location')).toBeOnTheScreen();
   });
 
   test('shows the banner in the Day view after a restart', async () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { getLocationName, isAtCurrentLocation } from '@/domain/places';
-import { useLocationRequest, type WriteGuard } from '@/features/places/use-location';
+import { useLocationRecovery, useLocationRequest, type WriteGuard } from '@/features/places/use-location';
 import { usePlaceSelection } from '@/features/places/use-places';
 import { useNow } from '@/platform';
 import { formatZoneName, useLanguage } from '@/shared/i18n';
@@ -23,6 +23,8 @@ export function CurrentLocationRow({ guardWrite }: { guardWrite: WriteGuard }): 
   const { requestLocation, isLocating, hasFailed } = useLocationRequest(guardWrite);
   const { lastFix, locationFailure } = usePlaceSelection((selection) => selection);
   const isCurrent = usePlaceSelection(isAtCurrentLocation);
+  const failure = hasFailed ? locationFailure : null;
+  useLocationRecovery(failure !== null, requestLocation);
 
   function describeState(): string {
     if (isLocating) return t('places.location.locating');
@@ -49,9 +51,9 @@ export function CurrentLocationRow({ guardWrite }: { guardWrite: WriteGuard }): 
         hasChevron={!isLocating && !isCurrent}
         onPress={isLocating ? undefined : requestLocation}
       />
-      {hasFailed && locationFailure && (
+      {failure && (
         <View style={styles.banner}>
-          <LocationFailureBanner failure={locationFailure} onRetry={requestLocation} />
+          <LocationFailureBanner failure={failure} onRetry={requestLocation} />
         </View>
       )}
     </View>

@@ -18,18 +18,21 @@ export function LocationBanner(): ReactElement {
   const failure = usePlaceSelection((selection) => (isFollowingDevice(selection) ? selection.locationFailure : null));
   const lastPlaceName = useActivePlaceName();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const alternatives = [{ label: t('places.location.useSavedCity'), onPress: () => setIsPickerOpen(true) }];
+  const cityAction = { label: t('places.location.useSavedCity'), onPress: () => setIsPickerOpen(true) };
+  const requestAction = { label: t('places.location.use'), onPress: requestLocation };
+  // A one-time grant expires as `denied`. Without a last place, `PlacePrompt` already offers the request.
+  const offersRequest = failure === 'denied' && lastPlaceName !== null;
 
   return (
     <>
       {failure && isLocating && (
-        <Banner icon={MyLocationIcon} message={t('places.location.locating')} actions={alternatives} />
+        <Banner icon={MyLocationIcon} message={t('places.location.locating')} actions={[cityAction]} />
       )}
       {failure && !isLocating && (
         <LocationFailureBanner
           failure={failure}
           note={lastPlaceName ? t('places.location.lastKnown', { place: lastPlaceName }) : undefined}
-          alternatives={alternatives}
+          alternatives={offersRequest ? [requestAction, cityAction] : [cityAction]}
           onRetry={requestLocation}
         />
       )}
