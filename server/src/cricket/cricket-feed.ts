@@ -6,7 +6,7 @@ import type { FeedContext } from '@/feeds/context';
 import { DAY_MS, MINUTE_MS } from '@/feeds/durations';
 import { buildUpstreamUrl, createUpstreamSignal, UpstreamError } from '@/feeds/upstream';
 
-import { sortMatches } from './match-order';
+import { selectMatches } from './match-selection';
 import { mergeMatchInfo } from './merge-match-info';
 import { fetchCricketData } from './provider/client';
 import { fetchMatchList } from './provider/match-list';
@@ -32,7 +32,7 @@ export function getMatchList(context: FeedContext): Promise<CacheEntry<Match[]>>
     schema: z.array(matchSchema),
     async fetchValue(signal) {
       const { matches, responseInfos } = await fetchMatchList(context.config, signal);
-      return { value: sortMatches(matches), lifetimeMs: computeLifetimeMs(responseInfos, Date.now()) };
+      return { value: selectMatches(matches), lifetimeMs: computeLifetimeMs(responseInfos, Date.now()) };
     },
   });
 }

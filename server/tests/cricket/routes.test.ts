@@ -65,6 +65,15 @@ describe('GET /cricket/matches', () => {
     expect(await fetchMatches({ rows: buildRows(rowCount) })).toHaveLength(rowCount);
   });
 
+  test.each([
+    [25, ['Nepal', 'Mumbai Indians']],
+    [30, ['Nepal', 'India Women']],
+  ])('lists %i of 30 results between %j', async (expectedCount, teams) => {
+    const rows = buildRows(30).map((row) => ({ ...row, teams, matchEnded: true }));
+
+    expect(await fetchMatches({ rows })).toHaveLength(expectedCount);
+  });
+
   test('prefers the full row of a match that both endpoints list', async () => {
     expect(await fetchMatches({ shortRows: [buildShortRow()] })).toMatchObject([{ label: '2nd ODI' }]);
   });

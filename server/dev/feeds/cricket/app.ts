@@ -4,12 +4,13 @@ import { PAGE_SIZE } from '@/cricket/provider/match-list';
 
 import { buildMatchInfo, buildMatchRow, buildShortRow } from './match-rows';
 import { listSampleMatches } from './sample-matches';
+import { SAMPLE_SERIES } from './sample-series';
 
 /** A quota that allows the shortest cache lifetime. */
 const QUOTA_INFO = { hitsToday: 1, hitsUsed: 1, hitsLimit: 100_000 };
 
 /** Creates a stand-in for the endpoints of CricAPI v1 that the server calls. */
-export function createCricketApp(apiKey: string): Express {
+export function createCricketApp(apiKey: string, seriesList = SAMPLE_SERIES): Express {
   const app = express();
 
   function buildSuccess(data: object, pageInfo: object = {}): object {
@@ -23,17 +24,17 @@ export function createCricketApp(apiKey: string): Express {
 
   app.get('/v1/currentMatches', ({ query }, response) => {
     const offset = Number(query.offset ?? 0);
-    const matches = listSampleMatches(Date.now()).filter((match) => match.state !== 'fixture');
+    const matches = listSampleMatches(Date.now(), seriesList).filter((match) => match.state !== 'fixture');
     const rows = matches.slice(offset, offset + PAGE_SIZE).map(buildMatchRow);
     response.json(buildSuccess(rows, { offsetRows: offset, totalRows: matches.length }));
   });
 
   app.get('/v1/cricScore', (_request, response) => {
-    response.json(buildSuccess(listSampleMatches(Date.now()).map(buildShortRow)));
+    response.json(buildSuccess(listSampleMatches(Date.now(), seriesList).map(buildShortRow)));
   });
 
   app.get('/v1/match_info', ({ query }, response) => {
-    const match = listSampleMatches(Date.now()).find(({ id }) => id === query.id);
+    const match = listSampleMatches(Date.now(), seriesList).find(({ id }) => id === query.id);
     response.json(match ? buildSuccess(buildMatchInfo(match)) : { status: 'failure', reason: 'Not a sample match' });
   });
 

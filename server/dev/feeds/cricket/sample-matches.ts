@@ -42,8 +42,8 @@ function buildSampleMatch(series: SampleSeries, matchIndex: number, now: number)
 }
 
 /** Returns the previous, the live and the next match of each series at `now`. */
-export function listSampleMatches(now: number): SampleMatch[] {
-  return SAMPLE_SERIES.flatMap((series) => {
+export function listSampleMatches(now: number, seriesList = SAMPLE_SERIES): SampleMatch[] {
+  return seriesList.flatMap((series) => {
     const liveIndex = Math.floor((now - FIRST_START_MS) / series.matchDurationMs);
     return [liveIndex - 1, liveIndex, liveIndex + 1].map((matchIndex) => buildSampleMatch(series, matchIndex, now));
   });

@@ -11,7 +11,7 @@ import { MatchCard } from './MatchCard';
 
 const SECTION_KEYS = { live: 'live', finished: 'recent', stale: 'recent', upcoming: 'upcoming' } as const;
 
-/** A week can have a hundred results, which would hide the upcoming matches below them. */
+/** Keeps the upcoming matches, which follow the results, within a short scroll. */
 const COLLAPSED_RECENT_COUNT = 4;
 
 type Section = { key: (typeof SECTION_KEYS)[Match['state']]; data: Match[]; hiddenCount: number };

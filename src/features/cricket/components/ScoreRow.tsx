@@ -28,7 +28,7 @@ export function ScoreRow({ name, nameLanguage, innings, showsOvers, avatar, isMu
         <Text weight={isMuted ? 'regular' : 'semibold'} color={color} language={nameLanguage} style={styles.name}>
           {name}
         </Text>
-        <View style={styles.score}>
+        <View style={innings.length > 1 ? styles.stackedScore : styles.score}>
           {showsOvers && lastInnings && (
             <Text variant="caption" color="textMuted">
               {formatOversText(t, lastInnings)}
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
   },
   name: { flexGrow: 1, flexBasis: '38%' },
   score: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  stackedScore: { flexShrink: 1, flexDirection: 'column-reverse', alignItems: 'flex-end' },
 });

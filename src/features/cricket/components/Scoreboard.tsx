@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Match, MatchResponse } from '@/api/cricket';
-import { listTeamScores, type TeamScore } from '@/domain/cricket';
+import { formatScore, listTeamScores, type TeamScore } from '@/domain/cricket';
 import { useStatusText } from '@/features/cricket/hooks/use-match-texts';
-import { formatOversText, formatTeamScore, getTeamName, getTeamNameLanguage } from '@/features/cricket/match-text';
+import { formatOversText, getTeamName, getTeamNameLanguage } from '@/features/cricket/match-text';
 import { Card, CompactView, Text } from '@/shared/ui';
 
 import { MatchHeading } from './MatchHeading';
@@ -15,6 +15,7 @@ function TeamColumn({ match, teamScore }: { match: Match; teamScore: TeamScore }
   const { t } = useTranslation();
   const { teamIndex, innings, emphasis } = teamScore;
   const color = emphasis === 'low' ? 'textMuted' : 'text';
+  const earlierInnings = innings.at(-2);
   const lastInnings = innings.at(-1);
   const isYetToBat = match.state === 'live' && match.innings.every((other) => other.teamIndex === 1 - teamIndex);
 
@@ -39,7 +40,10 @@ function TeamColumn({ match, teamScore }: { match: Match; teamScore: TeamScore }
             language="en"
             isTabular
           >
-            {formatTeamScore(innings)}
+            {earlierInnings && (
+              <Text weight="semibold" color="textMuted" language="en">{`${formatScore(earlierInnings)} & `}</Text>
+            )}
+            {formatScore(lastInnings)}
           </Text>
           <Text variant="caption" color="textMuted" align="center">
             {formatOversText(t, lastInnings)}
@@ -78,6 +82,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: 8 },
   column: { flex: 1, alignItems: 'center' },
   name: { marginTop: 8, marginBottom: 2 },
-  // Keeps both scores on one line when only one name wraps.
+  // Aligns the two scores when only one name wraps.
   score: { marginTop: 'auto' },
 });
