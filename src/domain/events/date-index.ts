@@ -1,10 +1,12 @@
 import { getItem, listIntegers } from '@/domain/arrays';
-import { addDays, countDaysBetween, DAY_MS, type IsoDate } from '@/domain/time';
+import { addDays, countDaysBetween, DAY_MS, type IsoDate, MAX_DATE, MIN_DATE } from '@/domain/time';
 
 import type { CalendarEvent, EventSchedule } from './event';
 import { getDateSpan, getZoneIndependentBounds, sortEvents } from './schedule';
 
 const BUCKET_MS = 7 * DAY_MS;
+const MIN_INSTANT = Date.parse(MIN_DATE);
+const MAX_INSTANT = Date.parse(MAX_DATE);
 
 export type DateIndex = {
   addEvent: (event: CalendarEvent) => void;
@@ -13,9 +15,12 @@ export type DateIndex = {
   listEventsByDay: (firstDate: IsoDate, dayCount: number, timeZone: string) => CalendarEvent[][];
 };
 
+/** Limited to the supported dates, because an imported event can last until the year 9999. */
 function listBucketKeys(schedule: EventSchedule): number[] {
   const [first, last] = getZoneIndependentBounds(schedule);
-  return listIntegers(Math.floor(first / BUCKET_MS), Math.floor(last / BUCKET_MS));
+  const firstKey = Math.floor(Math.max(first, MIN_INSTANT) / BUCKET_MS);
+  const lastKey = Math.floor(Math.min(last, MAX_INSTANT) / BUCKET_MS);
+  return listIntegers(firstKey, lastKey);
 }
 
 /** Groups events into one-week buckets that do not depend on the zone, so a zone change needs no rebuild. */

@@ -21,7 +21,7 @@ export type RunTransaction = <Changes extends EventChanges>(
   computeChanges: (events: EventQueries, context: TransitionContext) => Changes,
 ) => Promise<Changes>;
 
-export type EventIndex = { queries: EventQueries; applyChanges: (changes: EventChanges) => void };
+type EventIndex = { queries: EventQueries; applyChanges: (changes: EventChanges) => void };
 
 function getRemoteKey(accountEmail: string | null, remoteId: string | null): string {
   return `${accountEmail} ${remoteId}`;

@@ -6,7 +6,7 @@ export type ReminderMinutes = (typeof REMINDER_MINUTES)[number];
 
 /** `deletePending` concerns Google's copy: the event itself stays when only its sync was turned off. */
 export const SYNC_STATES = ['local', 'pending', 'synced', 'conflict', 'deletePending'] as const;
-export type SyncState = (typeof SYNC_STATES)[number];
+type SyncState = (typeof SYNC_STATES)[number];
 
 /** Dates without a zone, so the event keeps them when the user travels. `end` is the last day, included. */
 export type AllDaySchedule = { allDay: true; start: IsoDate; end: IsoDate };

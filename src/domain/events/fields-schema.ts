@@ -17,7 +17,6 @@ export const EVENT_FIELD_ERRORS = [
   'dateOutOfRange',
   'endBeforeStart',
 ] as const;
-export type EventFieldError = (typeof EVENT_FIELD_ERRORS)[number];
 
 /** Returns whether `instant` is on a supported date in at least one zone. */
 function isSupportedInstant(instant: number): boolean {

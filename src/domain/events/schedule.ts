@@ -3,7 +3,7 @@ import { DAY_MS, getUtcOffsetMs, type Instant, type IsoDate, toLocalDate } from 
 import type { CalendarEvent, EventSchedule } from './event';
 
 /** Both dates are included. */
-export type DateSpan = { firstDate: IsoDate; lastDate: IsoDate };
+type DateSpan = { firstDate: IsoDate; lastDate: IsoDate };
 
 /** Returns the dates that `schedule` covers in `timeZone`. An event that ends at midnight does not cover that date. */
 export function getDateSpan(schedule: EventSchedule, timeZone: string): DateSpan {

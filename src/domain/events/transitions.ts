@@ -12,10 +12,10 @@ export type SaveOptions = {
   removeFromGoogle?: boolean;
 };
 
-export type SaveContext = TransitionContext & SaveOptions;
+type SaveContext = TransitionContext & SaveOptions;
 
 /** `original` is the event as the editor opened it, and `fields` are the values that the user saved. */
-export type EventEdit = { original: CalendarEvent; fields: EventFields };
+type EventEdit = { original: CalendarEvent; fields: EventFields };
 
 export function buildNewEvent(fields: EventFields, context: SaveContext): CalendarEvent {
   const link = fields.syncEnabled ? createSyncLink(context.accountEmail, context) : NO_SYNC_LINK;

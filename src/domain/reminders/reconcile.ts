@@ -12,7 +12,7 @@ export const MAX_SCHEDULED_COUNT = 48;
  */
 const MAX_DELIVERY_DELAY_MS = DAY_MS;
 
-export type ReconcileInput = {
+type ReconcileInput = {
   events: readonly CalendarEvent[];
   /** The ids of the notifications that the system has not delivered yet. */
   scheduledIds: readonly string[];
@@ -20,7 +20,7 @@ export type ReconcileInput = {
   timeZone: string;
 };
 
-export type ReminderPlan = {
+type ReminderPlan = {
   /** The nearest future reminders that fit within MAX_SCHEDULED_COUNT, sorted by `fireAt`. */
   upcomingReminders: Reminder[];
   /** The scheduled notifications to cancel. One that is due but not yet delivered is not among them. */

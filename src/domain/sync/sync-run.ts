@@ -1,5 +1,5 @@
-import type { EventChanges, EventQueries, RunTransaction } from '@/domain/events';
-import type { Instant } from '@/domain/time';
+import { type EventChanges, type EventQueries, getDateSpan, type RunTransaction } from '@/domain/events';
+import { type Instant, MAX_DATE } from '@/domain/time';
 
 import { applyMergeDecision, buildImportedEvent } from './merge';
 import { decideMerge } from './merge-decision';
@@ -28,9 +28,9 @@ export async function mergeRemoteEvents(
     const changes = remoteEvents.map(({ id: remoteId, version }): EventChanges => {
       const local = events.findByRemoteId(accountEmail, remoteId);
       if (local !== null) return applyMergeDecision(decide(local, version), local, version, context);
-      return version === null
-        ? {}
-        : { savedEvents: [buildImportedEvent({ accountEmail, remoteId }, version, context)] };
+      // An endless series can have occurrences after the last date that the app shows.
+      if (version === null || getDateSpan(version.content, 'UTC').firstDate > MAX_DATE) return {};
+      return { savedEvents: [buildImportedEvent({ accountEmail, remoteId }, version, context)] };
     });
     return {
       savedEvents: changes.flatMap(({ savedEvents = [] }) => savedEvents),

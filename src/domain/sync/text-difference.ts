@@ -1,5 +1,5 @@
 /** `prefix + difference + suffix` is the whole text. */
-export type TextDifference = { prefix: string; difference: string; suffix: string };
+type TextDifference = { prefix: string; difference: string; suffix: string };
 
 function countEqualLeadingItems(first: readonly string[], second: readonly string[]): number {
   const firstUnequalIndex = first.findIndex((item, index) => item !== second[index]);

@@ -174,3 +174,12 @@ describe('the full resync after a 410', () => {
     expect(app.listEvents()).toEqual([event]);
   });
 });
+
+test.each([
+  ['2100-12-31', 1],
+  ['2101-01-01', 0],
+])('an event from %s to the year 9999 gives %i local events', async (date, expectedCount) => {
+  await app.importEvent({ start: { date }, end: { date: '9999-12-31' } });
+  expect(app.getFailure()).toBeNull();
+  expect(app.listEvents()).toHaveLength(expectedCount);
+});
