@@ -6,7 +6,7 @@ const DEFAULT_PAGE_SIZE = 250;
 const MAX_PAGE_SIZE = 2500;
 const FULL_LISTING_PARAMETERS = ['iCalUID', 'orderBy', 'q', 'timeMin', 'timeMax', 'updatedMin'];
 
-export type ListPage = { items: EventBody[]; nextPageToken?: string; nextSyncToken?: string };
+type ListPage = { items: EventBody[]; nextPageToken?: string; nextSyncToken?: string };
 
 /** Returns the sequence after which the listing starts. A sync token is `<generation>/<sequence>`. */
 function parseSyncToken(state: FakeGoogleState, parameters: URLSearchParams): number {

@@ -22,8 +22,10 @@ const GOOGLE_VERSION: RemoteVersion = {
   },
 };
 
+type SeededState = Partial<SyncLink & { syncEnabled: boolean; isDeleted: boolean }>;
+
 /** Stores an event that was never uploaded to the test account, with `state` applied on top. */
-export function seedUnsyncedEvent(title: string, state: Partial<SyncLink & { isDeleted: boolean }> = {}): Seed {
+export function seedUnsyncedEvent(title: string, state: SeededState = {}): Seed {
   return async ({ events }) => {
     const fields = { ...BASE_CONTENT, title, reminderMinutes: null, syncEnabled: true };
     const event = await events.getState().createEvent(fields, { accountEmail: TEST_ACCOUNT_EMAIL });
@@ -40,6 +42,12 @@ export const CONFLICT_SEEDS = {
   deletedOnPhone: seedUnsyncedEvent('Dentist', {
     syncState: 'conflict',
     conflictingVersion: GOOGLE_VERSION,
+    remoteId: 'dentist',
     isDeleted: true,
+  }),
+  syncTurnedOff: seedUnsyncedEvent('Dentist', {
+    syncState: 'conflict',
+    conflictingVersion: GOOGLE_VERSION,
+    syncEnabled: false,
   }),
 };

@@ -49,6 +49,18 @@ captureScreen('event-editor-all-day', { seeds }, ({ pressControl }) => pressCont
 captureScreen('event-editor-new', {}, ({ pressControl, t }) => pressControl(t('calendar.addEvent')));
 captureScreen('event-editor-synced', {}, openSyncedEvent);
 
+captureScreen('event-editor-deleted-in-google', {}, async (app) => {
+  await openSyncedEvent(app);
+  await app.page.evaluate(() => {
+    const { google, connectivity } = window.standIns;
+    const calendar = google.openCalendar();
+    calendar.listActiveEvents().forEach(({ id }) => calendar.deleteEvent(id));
+    connectivity.setOnline(false);
+    connectivity.setOnline(true);
+  });
+  await app.page.getByText(app.t('events.editor.deletedInGoogle')).waitFor();
+});
+
 captureScreen('event-editor-long-title', {}, (app) =>
   startNewEvent(app, 'Satyanarayana puja and housewarming lunch at Lakshmi aunty’s new flat in Besant Nagar'),
 );
@@ -114,9 +126,17 @@ captureScreen('event-reminder-past', {}, async (app) => {
 });
 
 captureScreen('event-search', { isMainScreen: true, seeds }, (app) => searchEvents(app, ''));
-captureScreen('event-search-results', { seeds }, (app) => searchEvents(app, 'dentist'));
-captureScreen('event-search-no-match', { seeds }, (app) => searchEvents(app, 'passport'));
 captureScreen('event-search-empty', {}, (app) => searchEvents(app, ''));
+
+captureScreen('event-search-results', { seeds }, async (app) => {
+  await searchEvents(app, 'dentist');
+  await app.page.getByRole('heading', { name: app.t('events.search.past') }).waitFor();
+});
+
+captureScreen('event-search-no-match', { seeds }, async (app) => {
+  await searchEvents(app, 'passport');
+  await app.page.getByText(app.t('events.search.noMatchTitle')).waitFor();
+});
 
 captureScreen('event-search-unreadable', { seeds }, async (app) => {
   await app.page.evaluate(() => window.standIns.storage.setMany({ 'events/corrupt': '{' }));

@@ -50,6 +50,17 @@ captureSignedIn('sync-progress', PENDING_SEEDS, () =>
 
 captureSignedIn('sync-offline', PENDING_SEEDS, () => window.standIns.connectivity.setOnline(false));
 
+captureScreen('sync-storage-failed', {}, async (app) => {
+  await signIn(app);
+  await app.page.evaluate(() => window.standIns.storage.setFailure('write'));
+  await app.pressControl(app.t('sync.syncNow'));
+  await scrollToSection(app);
+});
+
+captureSignedIn('sync-network-failed', PENDING_SEEDS, () => {
+  window.standIns.google.auth.getAccessToken = () => Promise.reject(new Error('token request failed'));
+});
+
 captureSignedIn('sync-rate-limited', PENDING_SEEDS, () =>
   window.standIns.google.setInterceptor(() => Response.json({ error: {} }, { status: 429 })),
 );
@@ -86,3 +97,15 @@ captureScreen(
 
 captureScreen('sync-conflict-deleted-in-google', { seeds: [CONFLICT_SEEDS.deletedInGoogle] }, openConflict);
 captureScreen('sync-conflict-deleted-on-phone', { seeds: [CONFLICT_SEEDS.deletedOnPhone] }, openConflict);
+captureScreen('sync-conflict-sync-turned-off', { seeds: [CONFLICT_SEEDS.syncTurnedOff] }, openConflict);
+
+captureScreen('sync-conflict-ended', { seeds: [CONFLICT_SEEDS.deletedOnPhone] }, async (app) => {
+  await openConflict(app);
+  await app.page.evaluate(() => {
+    const { google, connectivity } = window.standIns;
+    google.setInterceptor(() => Response.json({ items: [{ id: 'dentist', status: 'cancelled' }] }));
+    connectivity.setOnline(false);
+    connectivity.setOnline(true);
+  });
+  await app.page.getByText(app.t('sync.conflict.resolved')).waitFor();
+});

@@ -4,13 +4,13 @@ import type { EventQueries } from '@/domain/events';
 import { reconcileReminders, type Reminder } from '@/domain/reminders';
 import type { LocalNotification, NotificationPermission, Services } from '@/platform';
 
-export type ReminderSource = {
+type ReminderSource = {
   events: Pick<EventQueries, 'listEvents'>;
   timeZone: string;
   buildNotification: (reminder: Reminder) => LocalNotification;
 };
 
-export type ReminderScheduler = {
+type ReminderScheduler = {
   /** Makes the system's notifications match `source`. Calls run one at a time, and each retries earlier failures. */
   updateNotifications: (source: ReminderSource) => Promise<void>;
 };

@@ -5,7 +5,7 @@ import { getCivilDay, type IsoDate } from '@/domain/time';
 /** The number of words that an excerpt keeps before the first match. */
 const CONTEXT_WORD_COUNT = 3;
 
-export type SearchSection = { key: 'upcoming' | 'past'; data: CalendarEvent[] };
+type SearchSection = { key: 'upcoming' | 'past'; data: CalendarEvent[] };
 
 /** Returns the non-empty sections, each starting nearest to `today`. A blank `query` lists the upcoming events. */
 export function listSearchSections(

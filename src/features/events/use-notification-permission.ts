@@ -1,7 +1,9 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { type NotificationPermission, useServices } from '@/platform';
+import { useToast } from '@/shared/ui';
 
 const QUERY_KEY = ['notificationPermission'];
 
@@ -17,11 +19,21 @@ export function useNotificationPermission(): NotificationPermission {
 
 /** Requests the permission when `isNeeded` becomes true. */
 export function useNotificationPermissionRequest(isNeeded: boolean): void {
-  const { notifier } = useServices();
+  const { t } = useTranslation();
+  const { notifier, device } = useServices();
   const queryClient = useQueryClient();
+  const showToast = useToast();
+  const { mutate: requestPermission } = useMutation({
+    mutationFn: () => notifier.requestPermission(),
+    networkMode: 'always',
+    onSuccess: (permission) => queryClient.setQueryData(QUERY_KEY, permission),
+    onError: () => {
+      const action = { label: t('common.openSettings'), onPress: () => void device.openSystemSettings() };
+      showToast(t('events.reminder.permissionFailed'), action);
+    },
+  });
 
   useEffect(() => {
-    if (isNeeded)
-      void notifier.requestPermission().then((permission) => queryClient.setQueryData(QUERY_KEY, permission));
-  }, [isNeeded, notifier, queryClient]);
+    if (isNeeded) requestPermission();
+  }, [isNeeded, requestPermission]);
 }

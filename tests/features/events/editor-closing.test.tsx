@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import * as openEventModule from '@/features/events/use-open-event';
+import { useAppNavigation } from '@/shared/navigation';
 import { fillField, pressControl, renderApp } from '@tests/support';
 import {
   listStoredEvents,
@@ -47,6 +49,24 @@ describe('unsaved changes', () => {
   });
 });
 
+describe('save', () => {
+  it('stores one event after a second press during the write', async () => {
+    const app = await renderApp();
+    await startNewEvent('Dentist');
+    const { setMany } = app.storage;
+    let finishWrite;
+    const writeDelay = new Promise((resolve) => (finishWrite = resolve));
+    jest.spyOn(app.storage, 'setMany').mockImplementationOnce((entries) => writeDelay.then(() => setMany(entries)));
+
+    await pressControl('Save');
+    await pressControl('Save');
+    await act(finishWrite);
+
+    await waitUntilEditorCloses();
+    expect(await listStoredEvents(app)).toHaveLength(1);
+  });
+});
+
 describe('storage failure', () => {
   it('keeps the form filled in, so that saving can be retried', async () => {
     const app = await renderApp();
@@ -88,5 +108,21 @@ describe('delete', () => {
     await pressControl('Delete');
     await waitUntilEditorCloses();
     expect(await listStoredEvents(app)).toEqual([]);
+  });
+});
+
+describe('an event that a sync removed between the tap and the first render', () => {
+  function useOpenRemovedEvent() {
+    const navigation = useAppNavigation();
+    return () => navigation.navigate('EventEditor', { eventId: 'removed' });
+  }
+
+  afterEach(() => openEventModule.useOpenEvent.mockRestore());
+
+  it('is reported as no longer in the calendar', async () => {
+    jest.spyOn(openEventModule, 'useOpenEvent').mockImplementation(useOpenRemovedEvent);
+    await renderAppWithEvent();
+    await pressControl('Dentist');
+    expect(await screen.findByText('This event is no longer in your calendar')).toBeOnTheScreen();
   });
 });

@@ -64,15 +64,28 @@ describe('scheduling', () => {
     await selectOption('Language', 'தமிழ்');
     await expectScheduledNotifications(app, [{ body: expect.stringContaining('நாள் முழுவதும்') }]);
   });
+});
 
-  it('offers Retry when the system refuses a notification', async () => {
-    const app = await renderAppWithEvent({ reminderMinutes: 30 });
+describe('failed notification call', () => {
+  it.each(['listScheduledIds', 'cancelNotification', 'getPermission', 'scheduleNotification'])(
+    'offers Retry after %s',
+    async (operation) => {
+      const app = await renderAppWithEvent({ reminderMinutes: 30 });
+      await pressControl('Dentist');
+      await selectOption('Reminder', 'At start');
+      jest.spyOn(app.notifier, operation).mockRejectedValueOnce(new Error('call refused'));
+      await saveEvent();
+      await pressControl('Retry');
+      await expectScheduledNotifications(app, [{ fireAt: Date.parse('2027-01-15T10:00+05:30') }]);
+    },
+  );
+
+  it('shows a toast after requestPermission', async () => {
+    const app = await renderAppWithEvent();
+    jest.spyOn(app.notifier, 'requestPermission').mockRejectedValueOnce(new Error('call refused'));
     await pressControl('Dentist');
-    await fillField('Title', 'Orthodontist');
-    jest.spyOn(app.notifier, 'scheduleNotification').mockRejectedValueOnce(new Error('alarm refused'));
-    await saveEvent();
-    await pressControl('Retry');
-    await expectScheduledNotifications(app, [{ title: 'Orthodontist' }]);
+    await selectOption('Reminder', 'At start');
+    expect(await screen.findByText("Couldn't turn on notifications.")).toBeOnTheScreen();
   });
 });
 

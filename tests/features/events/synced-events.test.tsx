@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { seedUnsyncedEvent } from '@dev/sample-data/sync';
 import { fillField, findControl, pressControl, renderApp, returnToForeground } from '@tests/support';
 import {
   expectScheduledNotifications,
@@ -35,6 +36,13 @@ describe('sync switch', () => {
     await signInAndOpenCalendar();
     await pressControl('Add event');
     expect(await findControl(SYNC_SWITCH, 'switch')).toBeChecked();
+  });
+
+  it("names the event's own account while another one is signed in", async () => {
+    await renderApp({ seeds: [seedUnsyncedEvent('Dentist', { accountEmail: 'arjun@example.com' })] });
+    await signInAndOpenCalendar();
+    await pressControl('Dentist');
+    expect(await screen.findByText('Syncs when arjun@example.com signs in')).toBeOnTheScreen();
   });
 
   it.each([
@@ -81,5 +89,28 @@ describe('a change in Google', () => {
 
     await pressControl('Orthodontist');
     expect(await screen.findByText('Dental surgeon')).toBeOnTheScreen();
+  });
+});
+
+describe('a delete in Google while the editor is open', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderAppWithSyncedEvent();
+    await pressControl('Dentist');
+    await fillField('Title', 'Orthodontist');
+    app.calendar.deleteEvent(app.remoteId);
+    await returnToForeground();
+    await screen.findByText(/deleted in Google Calendar/);
+  });
+
+  it('keeps the typed text', () => {
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Orthodontist');
+  });
+
+  it('is undone on both sides by Save', async () => {
+    await saveEvent();
+    await waitFor(() => expect(app.calendar.listActiveEvents()).toMatchObject([{ summary: 'Orthodontist' }]));
+    expect(await listStoredEvents(app)).toMatchObject([{ title: 'Orthodontist' }]);
   });
 });

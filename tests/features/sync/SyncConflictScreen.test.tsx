@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { CONFLICT_SEEDS } from '@dev/sample-data/sync';
 import { findControl, openTab, pressControl, renderApp } from '@tests/support';
+import { buildGoogleEvent } from '@tests/support/google';
 import { signInFromSettings } from '@tests/support/sync-interactions';
 
 /** Opens the conflict from the calendar's banner, offline, so that no upload follows the choice. */
@@ -59,4 +60,18 @@ test('keeps both versions on screen when the choice cannot be stored', async () 
 
   expect(await screen.findByText(/Couldn't save/)).toBeOnTheScreen();
   expect(getVersion('phone')).toBeOnTheScreen();
+});
+
+test("says that the phone's version removes Google's copy when sync was turned off", async () => {
+  await openConflict(CONFLICT_SEEDS.syncTurnedOff);
+  expect(screen.getByText(/removes it from Google/)).toBeOnTheScreen();
+});
+
+test('has nothing to choose after a sync ends the open conflict', async () => {
+  const app = await openConflict(CONFLICT_SEEDS.deletedOnPhone);
+  app.google.openCalendar().insertEvent(buildGoogleEvent({ id: 'dentist', status: 'cancelled' }));
+
+  await app.setOnline(true);
+
+  expect(await screen.findByText('Nothing left to choose')).toBeOnTheScreen();
 });

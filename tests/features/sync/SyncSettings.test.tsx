@@ -79,6 +79,16 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('says so when a sync cannot be stored', async () => {
+  const { storage } = await renderApp();
+  await signInFromSettings();
+  storage.setFailure('write');
+
+  await pressControl('Sync now');
+
+  expect(await screen.findByText(/Couldn't save/)).toBeOnTheScreen();
+});
+
 describe('with a dead token', () => {
   let app;
 

@@ -1,3 +1,4 @@
+import EventBusyIcon from '@material-symbols/svg-400/rounded/event_busy.svg';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { useEventForm } from '@/features/events/use-event-form';
 import { useEvents } from '@/features/events/use-events';
 import { useSaveEvent } from '@/features/events/use-save-event';
 import { useAppNavigation } from '@/shared/navigation';
-import { Button, Screen, ScrollBody, TitleBar } from '@/shared/ui';
+import { Banner, Button, Screen, ScrollBody, TitleBar } from '@/shared/ui';
 
 import { DeleteEventButton } from './DeleteEventButton';
 import { DiscardGuard } from './DiscardGuard';
@@ -30,6 +31,7 @@ export function EventEditor({ initialFields, original }: Props): ReactElement {
 
   const storedEvent = original && events.findById(original.id);
   const isInGoogle = storedEvent !== null && storedEvent.syncEnabled && hasGoogleCopy(storedEvent);
+  const wasDeletedInGoogle = original !== null && hasGoogleCopy(original) && storedEvent === null && !isClosing;
 
   // Navigation follows the render that turns DiscardGuard off.
   useEffect(() => {
@@ -61,8 +63,9 @@ export function EventEditor({ initialFields, original }: Props): ReactElement {
         }
       />
       <ScrollBody>
+        {wasDeletedInGoogle && <Banner icon={EventBusyIcon} message={t('events.editor.deletedInGoogle')} />}
         <EventFormFields form={form} storedEvent={storedEvent} />
-        {original && (
+        {original && !wasDeletedInGoogle && (
           <DeleteEventButton eventId={original.id} isInGoogle={isInGoogle} onDeleted={() => setIsClosing(true)} />
         )}
       </ScrollBody>

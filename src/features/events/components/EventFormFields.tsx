@@ -34,7 +34,7 @@ export function EventFormFields({ form, storedEvent }: Props): ReactElement {
         />
         <SyncRow
           syncEnabled={fields.syncEnabled}
-          link={storedEvent}
+          storedEvent={storedEvent}
           onChange={(syncEnabled) => changeFields({ syncEnabled })}
         />
       </RowCard>

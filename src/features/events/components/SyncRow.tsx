@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SyncLink } from '@/domain/events';
+import type { CalendarEvent } from '@/domain/events';
 import { useAccountEmail } from '@/features/sync';
 import { useServices } from '@/platform';
 import { SwitchRow } from '@/shared/ui';
 
 type Props = {
   syncEnabled: boolean;
-  /** `null` for an event that is not stored. */
-  link: SyncLink | null;
+  storedEvent: CalendarEvent | null;
   onChange: (syncEnabled: boolean) => void;
 };
 
-export function SyncRow({ syncEnabled, link, onChange }: Props): ReactElement {
+export function SyncRow({ syncEnabled, storedEvent, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { googleAuth } = useServices();
   const accountEmail = useAccountEmail();
@@ -22,8 +21,12 @@ export function SyncRow({ syncEnabled, link, onChange }: Props): ReactElement {
     if (googleAuth === null) return t('sync.notSetUp.title');
     if (accountEmail === null) return t('events.sync.signedOut');
     if (!syncEnabled) return undefined;
-    if (link?.isRejected) return t('events.sync.rejected');
-    return link?.syncState === 'pending' ? t('events.sync.pending') : accountEmail;
+    if (!storedEvent?.syncEnabled) return accountEmail;
+    if (storedEvent.accountEmail !== accountEmail) {
+      return t('events.sync.otherAccount', { accountEmail: storedEvent.accountEmail });
+    }
+    if (storedEvent.isRejected) return t('events.sync.rejected');
+    return storedEvent.syncState === 'pending' ? t('events.sync.pending') : accountEmail;
   }
 
   return (

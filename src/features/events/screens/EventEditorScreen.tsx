@@ -9,7 +9,7 @@ import { EventEditor } from '@/features/events/components/EventEditor';
 import { useEvents } from '@/features/events/use-events';
 import { useAccountEmail } from '@/features/sync';
 import { useDeviceTimeZone, useNow } from '@/platform';
-import type { NewEventParams, ScreenProps } from '@/shared/navigation';
+import { type NewEventParams, type ScreenProps, useAppNavigation } from '@/shared/navigation';
 import { BackHeader, EmptyView, Screen } from '@/shared/ui';
 
 export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEditor'>): ReactElement {
@@ -34,6 +34,7 @@ function NewEventEditor({ params }: { params: NewEventParams }): ReactElement {
 
 function ExistingEventEditor({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const events = useEvents();
   // A sync that changes or deletes the event must not replace what the user is typing.
   const [original] = useState(() => events.findById(eventId));
@@ -42,7 +43,11 @@ function ExistingEventEditor({ eventId }: { eventId: string }): ReactElement {
     return (
       <Screen coversTabBar>
         <BackHeader title={t('events.editor.editTitle')} />
-        <EmptyView icon={EventBusyIcon} title={t('events.editor.missing')} />
+        <EmptyView
+          icon={EventBusyIcon}
+          title={t('events.editor.missing')}
+          action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
+        />
       </Screen>
     );
   }

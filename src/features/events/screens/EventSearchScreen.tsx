@@ -40,7 +40,11 @@ export function EventSearchScreen(): ReactElement {
         keyboardDismissMode="on-drag"
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.list}
-        renderSectionHeader={({ section }) => <SectionTitle>{t(`events.search.${section.key}`)}</SectionTitle>}
+        renderSectionHeader={({ section }) => (
+          <View style={styles.sectionHeader}>
+            <SectionTitle>{t(`events.search.${section.key}`)}</SectionTitle>
+          </View>
+        )}
         renderItem={({ item, section }) => (
           <SearchResultRow event={item} query={query} today={today} isPast={section.key === 'past'} />
         )}
@@ -73,5 +77,6 @@ function EmptyResults({ hasQuery, today }: { hasQuery: boolean; today: IsoDate }
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: PAGE_MARGIN, paddingBottom: 8, gap: CARD_GAP },
+  sectionHeader: { paddingTop: 4, paddingBottom: 4 },
   list: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom: 24 },
 });

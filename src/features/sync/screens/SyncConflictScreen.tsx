@@ -19,10 +19,13 @@ function ConflictVersions({ event, onChoose }: VersionsProps): ReactElement {
   const googleContent = event.conflictingVersion?.content ?? null;
   // Opposite a delete, an edit is compared with the last version that both sides had.
   const baseContent = event.remoteContent ?? event;
+  const isSyncTurnedOff = !event.syncEnabled && !event.isDeleted;
 
   return (
     <>
-      <Text color="textMuted">{t('sync.conflict.explanation')}</Text>
+      <Text color="textMuted">
+        {t(isSyncTurnedOff ? 'sync.conflict.syncOffExplanation' : 'sync.conflict.explanation')}
+      </Text>
       <VersionCard
         side="phone"
         content={phoneContent}
@@ -63,6 +66,7 @@ export function SyncConflictScreen({ navigation, route }: ScreenProps<'SyncConfl
           <EmptyView
             icon={EventAvailableIcon}
             title={t('sync.conflict.resolved')}
+            message={t('sync.conflict.resolvedMessage')}
             action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
           />
         )}
