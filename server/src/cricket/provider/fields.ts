@@ -6,9 +6,6 @@ import { createOptionalSchema } from '@/feeds/upstream';
 
 export const BALLS_PER_OVER = 6;
 
-export const textSchema = z.string().trim().min(1);
-export const optionalTextSchema = createOptionalSchema(textSchema);
-
 /** `dateTimeGMT` is UTC without a zone suffix, and midnight can stand for an unknown time. */
 export const startSchema = createOptionalSchema(z.iso.datetime({ local: true })).transform(
   (dateTime): Pick<Match, 'startDate' | 'startsAt'> => {

@@ -2,9 +2,9 @@
 import { z } from 'zod';
 
 import { type Match, type Team, tossSchema } from '@/cricket/schemas';
-import { createOptionalSchema, createRowListSchema } from '@/feeds/upstream';
+import { createOptionalSchema, createRowListSchema, optionalTextSchema, textSchema } from '@/feeds/upstream';
 
-import { buildTeam, findTeamIndex, isSameName, optionalTextSchema, startSchema, textSchema } from './fields';
+import { buildTeam, findTeamIndex, isSameName, startSchema } from './fields';
 import { buildInnings, scoreSchema } from './innings';
 import { parseStatus } from './match-status';
 

@@ -2,8 +2,9 @@
 import { z } from 'zod';
 
 import type { Innings, Match } from '@/cricket/schemas';
+import { optionalTextSchema, textSchema } from '@/feeds/upstream';
 
-import { buildTeam, optionalTextSchema, startSchema, textSchema, toBallCount } from './fields';
+import { buildTeam, startSchema, toBallCount } from './fields';
 import { parseStatus } from './match-status';
 
 /** `Mumbai Indians [MI]` */
