@@ -1,11 +1,13 @@
+import type { ObservanceKind } from '@/domain/settings';
 import type { CalendarEntry } from '@/shared/ui';
 
 import type { FestivalName } from './festival-names';
 
 const DIWALI_HOLIDAYS = ['Diwali', 'Divali', 'Deepavali', 'Deepavali Festival Day', 'Laxmi Pooja'];
 const DUSSEHRA_HOLIDAYS = ['Dussehra', 'Bijaya Dashami'];
+const SANKRANTI_HOLIDAYS = ['Makar Sankranti', 'Uttarayan', 'Maghe Sankranti'];
 
-/** Each festival's English names in the holiday tables, which are the ids of holiday entries. */
+/** Each occasion's English names in the holiday tables, which are the ids of holiday entries. */
 export const HOLIDAY_NAMES: Record<string, string[]> = {
   bhaiDooj: ['Bhai Tika'],
   buddhaPurnima: ['Buddha Purnima', 'Buddha Jayanti', 'Vesak Day', 'Vesak Full Moon Poya Day'],
@@ -17,23 +19,24 @@ export const HOLIDAY_NAMES: Record<string, string[]> = {
   govardhanPuja: ['Govardhan Puja', 'Gobardhan Pooja'],
   gudiPadwa: ['Gudi Padwa', 'Ugadi', 'Ougadi'],
   guruNanakJayanti: ['Guru Nanak Jayanti'],
-  holi: ['Holi', 'Fagu Poornima (Terai)'],
+  holi: ['Holi', 'Fagu Poornima', 'Fagu Poornima (Terai)'],
   janmashtami: ['Janmashtami', 'Shree Krishna Janmashtami'],
   mahaAshtami: ['Maha Ashtami'],
   mahaNavami: ['Maha Navami'],
-  mahaShivaratri: ['Maha Shivaratri', 'Maha Shivaratree'],
+  mahaShivaratri: ['Maha Shivaratri', 'Maha Shivaratree', 'Maha Sivarathri Day'],
   mahavirJayanti: ['Mahavir Jayanti'],
-  makarSankranti: ['Makar Sankranti', 'Uttarayan', 'Maghe Sankranti'],
+  makarSankranti: SANKRANTI_HOLIDAYS,
   onam: ['Onam'],
   pohelaBoishakh: ['Pohela Boishakh'],
   pongal: ['Pongal', 'Tamil Thai Pongal Day'],
   puthandu: ['Puthandu (Tamil New Year)', 'Sinhala and Tamil New Year'],
   rakshaBandhan: ['Raksha Bandhan', 'Janai Poornima'],
   ramNavami: ['Ram Navami'],
+  sankranti: SANKRANTI_HOLIDAYS,
   sharadNavratri: ['Navratri / Sharad Navratri', 'Ghatasthapana'],
   vaisakhi: ['Vaisakhi'],
   vijayadashami: DUSSEHRA_HOLIDAYS,
-} satisfies Partial<Record<FestivalName, string[]>>;
+} satisfies Partial<Record<FestivalName | ObservanceKind, string[]>>;
 
 function isHolidayFor(holiday: CalendarEntry, occasion: CalendarEntry): boolean {
   return holiday.date === occasion.date && (HOLIDAY_NAMES[occasion.id] ?? []).includes(holiday.id);

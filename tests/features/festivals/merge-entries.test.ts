@@ -26,6 +26,14 @@ test('a festival on the date of an unrelated holiday stays separate', () => {
   expect(mergeEntries([HOLIDAY], [festival])).toEqual([HOLIDAY, festival]);
 });
 
+test.each([
+  ['mahaShivaratri', 'Maha Sivarathri Day'],
+  ['holi', 'Fagu Poornima'],
+  ['sankranti', 'Makar Sankranti'],
+])('%s on the date of the holiday %s is not repeated', (occasionId, holidayId) => {
+  expect(mergeEntries([{ ...HOLIDAY, id: holidayId }], [{ ...FESTIVAL, id: occasionId }])).toHaveLength(1);
+});
+
 test('each holiday name that is matched occurs in a holiday table', async () => {
   const tables = await Promise.all(HOLIDAY_COUNTRY_CODES.map(loadHolidayTable));
   const tableNames = new Set(tables.flatMap(({ names }) => names.map(({ en }) => en)));
