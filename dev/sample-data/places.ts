@@ -16,6 +16,9 @@ export function buildLocality(name: string, lat: number, lon: number, timeZone: 
   return { id: name, name, localNames: {}, area: null, lat, lon, timeZone };
 }
 
+export const EDISON = buildLocality('Edison', 40.52, -74.41, 'America/New_York');
+export const TROMSO = buildLocality('Tromsø', 69.65, 18.96, 'Europe/Oslo');
+
 export function seedDefaultPlace(locality: Locality): Seed {
   return ({ places }) => places.getState().updateValue((selection) => setDefaultPlace(selection, locality));
 }

@@ -1,13 +1,11 @@
 import type { TFunction } from 'i18next';
 
 import { OBSERVANCE_KINDS } from '@/domain/settings';
-import { buildLocality } from '@dev/sample-data/places';
+import { EDISON, TROMSO } from '@dev/sample-data/places';
 import type { Scenario } from '@dev/scenario';
 
 import { captureScreen } from './capture';
 
-const EDISON = buildLocality('Edison', 40.52, -74.41, 'America/New_York');
-const TROMSO = buildLocality('Tromsø', 69.65, 18.96, 'Europe/Oslo');
 const ALL_OBSERVANCES = { enabledObservances: [...OBSERVANCE_KINDS] };
 
 function captureSheet(

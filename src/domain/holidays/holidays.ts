@@ -22,7 +22,7 @@ export type Holiday = {
 export type HolidayQuery = { year: number; subdivision: string | null; language: Language };
 
 /** `partial` means that some holidays of lunar calendars are missing. */
-export type HolidayCoverage = 'full' | 'partial' | 'none';
+type HolidayCoverage = 'full' | 'partial' | 'none';
 
 /** Dates that version 0.111 of the source revised, keyed by country, English name and the date in the table. */
 const DATE_CORRECTIONS: Record<string, IsoDate> = {

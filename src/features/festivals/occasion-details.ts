@@ -4,7 +4,7 @@ import { type IsoDate, toLocalDate } from '@/domain/time';
 import { formatDatedRange, getSignPrefix, type TextContext } from './occasion-text';
 import { getSubjectName } from './reason-text';
 
-export type OccasionDetail = { label: string; value: string };
+type OccasionDetail = { label: string; value: string };
 
 function formatWindow(window: DayWindow, date: IsoDate, context: TextContext): string {
   const { t, formatTimeOnDate, formatTimeRange, place } = context;

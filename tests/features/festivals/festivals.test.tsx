@@ -1,10 +1,7 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildLocality } from '@dev/sample-data/places';
+import { EDISON, TROMSO } from '@dev/sample-data/places';
 import { findControl, openDay, openFromMore, openTab, pressControl, renderApp, selectOption } from '@tests/support';
-
-const EDISON = buildLocality('Edison', 40.52, -74.41, 'America/New_York');
-const TROMSO = buildLocality('Tromsø', 69.65, 18.96, 'Europe/Oslo');
 
 describe('calendar tradition', () => {
   test('is first taken from the language', async () => {

@@ -28,7 +28,7 @@ const MONTHLY_NAMES = [
 
 const ADHIKA_NAMES = { shukla: 'padmini', krishna: 'parama' } as const;
 
-export type EkadashiName = ((typeof MONTHLY_NAMES)[number] | typeof ADHIKA_NAMES)[Paksha];
+type EkadashiName = ((typeof MONTHLY_NAMES)[number] | typeof ADHIKA_NAMES)[Paksha];
 
 /**
  * The day of the fast, counted from the almanac day in which tithi 11 ends. Each comment gives the tithis at
@@ -44,9 +44,9 @@ const FAST_DAY_OFFSETS = {
   ekadashiSkippedDwadashiRepeated: { smarta: 1, vaishnava: 1 }, // [10] 12 12
 } satisfies Record<string, Record<EkadashiRule, number>>;
 
-export type SunrisePattern = keyof typeof FAST_DAY_OFFSETS;
+type SunrisePattern = keyof typeof FAST_DAY_OFFSETS;
 
-export type EkadashiReason = { type: 'ekadashi'; span: ElementSpan; rule: EkadashiRule; pattern: SunrisePattern };
+type EkadashiReason = { type: 'ekadashi'; span: ElementSpan; rule: EkadashiRule; pattern: SunrisePattern };
 
 export type Ekadashi = {
   kind: 'ekadashi';

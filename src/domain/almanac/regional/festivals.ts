@@ -19,7 +19,7 @@ import { findSolarMonth, listSankrantis } from './solar-months';
 import { selectWindowDate, type WindowReason } from './window-selection';
 
 /** The date is `shift` from `baseDate`, the date that the tithi in `span` selects. */
-export type ShiftReason = { type: 'shift'; shift: DateShift; baseDate: IsoDate; span: ElementSpan };
+type ShiftReason = { type: 'shift'; shift: DateShift; baseDate: IsoDate; span: ElementSpan };
 
 type FestivalDate = { date: IsoDate; reason: WindowReason | SankrantiReason | ShiftReason };
 

@@ -1,9 +1,7 @@
 export type { DateRange } from './date-range';
 export { type DayWindow, findDayWindow } from './day-windows';
-export type { Ekadashi, EkadashiName, EkadashiReason } from './ekadashi';
 export { FESTIVAL_RULES, type FestivalId } from './festival-rules';
-export { type Festival, findFestivals, type ShiftReason } from './festivals';
-export type { Observance } from './observances';
+export { findFestivals } from './festivals';
 export * from './occasions';
 export * from './regional-date';
 export * from './sankranti';

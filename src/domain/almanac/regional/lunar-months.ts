@@ -4,7 +4,7 @@ import { memoize } from '@/domain/memoize';
 import { DAY_MS, type Instant, type Interval } from '@/domain/time';
 
 /** An amanta month, from new moon to new moon. */
-export type LunarMonth = Interval & {
+type LunarMonth = Interval & {
   /** 1 is Chaitra and 12 is Phalguna. */
   monthIndex: number;
   /** Whether the month has no sankranti, and so shares `monthIndex` with the next one. */

@@ -12,7 +12,7 @@ import { findOpeningSankranti } from './solar-months';
 
 type LunarTradition = Exclude<CalendarTradition, SolarTradition>;
 
-export type LunarDate = {
+type LunarDate = {
   kind: 'lunar';
   tradition: LunarTradition;
   /** The Shaka year for amanta and the Vikram year for purnimanta. */
@@ -23,7 +23,7 @@ export type LunarDate = {
   tithiIndex: number;
 };
 
-export type SolarDate = {
+type SolarDate = {
   kind: 'solar';
   tradition: SolarTradition;
   /** The Kollam year, the Bengali year, or the position (1-60) of the Tamil year in its cycle. */

@@ -3,7 +3,7 @@ import { memoize } from '@/domain/memoize';
 import type { GeoLocation } from '@/domain/places';
 import { addDays, type Instant, type Interval, type IsoDate, toInstant, toLocalDate } from '@/domain/time';
 
-export type SolarDay = {
+type SolarDay = {
   /** The instant whose tithi the date takes: sunrise, or local noon when there is none. */
   start: Instant;
   /** Sunrise to sunset, or 06:00 to 18:00 when `isPolar`. */

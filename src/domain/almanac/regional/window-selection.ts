@@ -28,7 +28,7 @@ export type WindowRule = {
 };
 
 /** What decided the date: it was the `only` one, a tie, a postponement, or the span `missed` every window. */
-export type WindowOutcome = 'only' | 'missed' | WindowRule['tie'] | Postponement;
+type WindowOutcome = 'only' | 'missed' | WindowRule['tie'] | Postponement;
 
 export type WindowReason = {
   type: 'window';
