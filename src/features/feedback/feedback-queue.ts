@@ -6,7 +6,7 @@ import { type Connectivity, subscribeToForeground } from '@/platform';
 
 import { createQueueFlusher, type FlusherDependencies, type QueueFlusher } from './queue-flusher';
 
-export type FeedbackQueue = QueueFlusher & {
+export type FeedbackQueue = Pick<QueueFlusher, 'sendingIdStore' | 'flushQueue'> & {
   /** Resolves with the new message's id once it is stored as queued, without waiting for the first attempt. */
   enqueueMessage: (content: FeedbackContent) => Promise<string>;
   /** Stores `message` as it is, with its id and position, and flushes. */
@@ -17,7 +17,7 @@ export type FeedbackQueue = QueueFlusher & {
 
 export function createFeedbackQueue(dependencies: FlusherDependencies & { connectivity: Connectivity }): FeedbackQueue {
   const { clock, connectivity, stores } = dependencies;
-  const { sendingIdStore, flushQueue } = createQueueFlusher(dependencies, flushIfOnline);
+  const { sendingIdStore, flushQueue, resetBackoff } = createQueueFlusher(dependencies, flushIfOnline);
   let isStarted = false;
 
   function flushIfOnline(): void {
@@ -37,7 +37,10 @@ export function createFeedbackQueue(dependencies: FlusherDependencies & { connec
   }
 
   function startAutomaticFlush(): () => void {
-    const unsubscribeFromConnectivity = connectivity.subscribe(flushIfOnline);
+    const unsubscribeFromConnectivity = connectivity.subscribe(() => {
+      resetBackoff();
+      flushIfOnline();
+    });
     const unsubscribeFromForeground = subscribeToForeground(flushIfOnline);
     isStarted = true;
     flushIfOnline();

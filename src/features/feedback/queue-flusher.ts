@@ -22,6 +22,7 @@ export type QueueFlusher = {
   sendingIdStore: StoreApi<string | null>;
   /** Sends the queued messages oldest first, or joins the running flush. Never rejects. */
   flushQueue: () => Promise<void>;
+  resetBackoff: () => void;
 };
 
 /** Returns the final state for `message`, and throws on a failure that a retry can fix. */
@@ -50,6 +51,10 @@ export function createQueueFlusher(
     retryTimer = setTimeout(onRetryDue, delayMs);
   }
 
+  function resetBackoff(): void {
+    failureCount = 0;
+  }
+
   function findNextMessage(): FeedbackMessage | undefined {
     return listQueuedMessages(stores.messages.getState().records)[0];
   }
@@ -60,7 +65,7 @@ export function createQueueFlusher(
       const state = await postMessage(client, message);
       await saveRecords([{ ...message, state }]);
       await removeRecords(listExcessSentIds(stores.messages.getState().records));
-      failureCount = 0;
+      resetBackoff();
     }
   }
 
@@ -90,5 +95,5 @@ export function createQueueFlusher(
     return runningFlush;
   }
 
-  return { sendingIdStore, flushQueue };
+  return { sendingIdStore, flushQueue, resetBackoff };
 }

@@ -120,6 +120,19 @@ test('skips the backoff when the app returns to the foreground', async () => {
   expect(queue.getStates()).toEqual(['sent']);
 });
 
+test('restarts the backoff from 5 seconds after a reconnect', async () => {
+  recordFeedbackPosts(...Array(6).fill(answerUnavailable));
+  const queue = await startQueue();
+  await queue.enqueueTexts('First message');
+  await advanceSeconds(100);
+
+  queue.connectivity.setOnline(false);
+  queue.connectivity.setOnline(true);
+  await advanceSeconds(6);
+
+  expect(queue.getStates()).toEqual(['sent']);
+});
+
 test('sends oldest first, even after the clock was set back', async () => {
   const posts = recordFeedbackPosts();
   const queue = await startQueue();
