@@ -11,7 +11,7 @@ const MAX_EMAIL_LENGTH = 254;
 const emailSchema = z.email().max(MAX_EMAIL_LENGTH);
 
 /** Trims `text` and drops U+0000, which the server cannot store and the user cannot see. */
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text.replaceAll('\0', '').trim();
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { LANGUAGES } from '@/domain/language';
 
-import { feedbackDraftSchema } from './draft';
+import { type FeedbackDraft, feedbackDraftSchema, normalizeText } from './draft';
 
 export const MAX_SENT_MESSAGE_COUNT = 20;
 
@@ -29,6 +29,11 @@ export function sortNewestFirst(messages: readonly FeedbackMessage[]): FeedbackM
 
 export function getNextSequence(messages: readonly FeedbackMessage[]): number {
   return messages.reduce((maximum, { sequence }) => Math.max(maximum, sequence), 0) + 1;
+}
+
+/** Queueing a message and clearing its draft are two writes, so a crash between them leaves both stored. */
+export function isDraftSubmitted(draft: FeedbackDraft, messages: readonly FeedbackMessage[]): boolean {
+  return sortNewestFirst(messages)[0]?.text === normalizeText(draft.text);
 }
 
 /** Returns the messages that wait to be sent, oldest first. */

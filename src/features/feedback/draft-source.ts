@@ -1,4 +1,4 @@
-import { EMPTY_DRAFT, type FeedbackDraft, type FeedbackMessage } from '@/domain/feedback';
+import { EMPTY_DRAFT, type FeedbackDraft, type FeedbackMessage, isDraftSubmitted } from '@/domain/feedback';
 import type { FeedbackStores } from '@/stores/feedback';
 
 /** Where the form's values are stored until they are queued: the draft, or a rejected message. */
@@ -11,7 +11,7 @@ export type DraftSource = {
 export function createNewMessageSource(stores: FeedbackStores): DraftSource {
   const { value, updateValue } = stores.draft.getState();
   return {
-    initialDraft: value,
+    initialDraft: isDraftSubmitted(value, stores.messages.getState().records) ? EMPTY_DRAFT : value,
     saveDraft: (draft) => updateValue(() => draft),
     discardDraft: () => updateValue(() => EMPTY_DRAFT),
   };

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
+import { seedFeedbackMessages } from '@dev/sample-data/feedback';
 import { fillField, findControl, openFromMore, pressControl } from '@tests/support';
 import { openFeedback, recordFeedbackPosts, sendFeedback } from '@tests/support/feedback';
 
@@ -125,5 +126,14 @@ describe('the draft', () => {
     await pressControl('Write another');
 
     expect(screen.getByText('0 / 2000')).toBeVisible();
+  });
+
+  test('is not offered again when the app was killed between queueing and clearing it', async () => {
+    const seedDraft = ({ feedback }) =>
+      feedback.draft.getState().updateValue((draft) => ({ ...draft, text: `${TEXT} ` }));
+
+    await openFeedback({ seeds: [seedDraft, seedFeedbackMessages([{ text: TEXT, state: 'sent' }])] });
+
+    expect(screen.getByLabelText('Your message')).toHaveDisplayValue('');
   });
 });
