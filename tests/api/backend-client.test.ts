@@ -1,19 +1,14 @@
 import { delay, http, HttpResponse } from 'msw';
-import { setupServer } from 'msw/native';
 
 import { createBackendClient, getResponseData } from '@/api/backend-client';
+import { TEST_BACKEND_URL } from '@dev/stand-ins';
+import { network } from '@tests/support/network';
 
-const BACKEND_URL = 'https://backend.test';
-
-const server = setupServer();
-
-beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
 afterEach(() => jest.useRealTimers());
-afterAll(() => server.close());
 
 async function getHealth(resolver) {
-  server.use(http.get(`${BACKEND_URL}/health`, resolver));
-  return getResponseData(await createBackendClient(BACKEND_URL).GET('/health'));
+  network.use(http.get(`${TEST_BACKEND_URL}/health`, resolver));
+  return getResponseData(await createBackendClient(TEST_BACKEND_URL).GET('/health'));
 }
 
 test('returns the body of a successful response', async () => {

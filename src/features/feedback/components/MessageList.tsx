@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { type FeedbackMessage, sortNewestFirst } from '@/domain/feedback';
 import { useFeedbackQueue } from '@/features/feedback/queue-context';
@@ -22,11 +21,6 @@ export function MessageList({ onEdit }: { onEdit: (message: FeedbackMessage) => 
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMessage = messages.find(({ id }) => id === selectedId);
 
-  function selectMessage(messageId: string): void {
-    Keyboard.dismiss();
-    setSelectedId(messageId);
-  }
-
   async function deleteMessage(message: FeedbackMessage): Promise<void> {
     setSelectedId(null);
     if (!(await guardWrite(stores.messages.getState().removeRecords([message.id])))) return;
@@ -43,7 +37,7 @@ export function MessageList({ onEdit }: { onEdit: (message: FeedbackMessage) => 
       <SectionTitle>{t('feedback.messages.title')}</SectionTitle>
       <RowCard>
         {sortNewestFirst(messages).map((message) => (
-          <MessageRow key={message.id} message={message} onPress={() => selectMessage(message.id)} />
+          <MessageRow key={message.id} message={message} onPress={() => setSelectedId(message.id)} />
         ))}
       </RowCard>
       {selectedMessage && (
