@@ -1,4 +1,4 @@
-<!-- The rules of data_extraction_rules.xml, for Android 11 and older. -->
+<!-- The rules of data_extraction_rules.xml, for Android 9 to 11. -->
 <full-backup-content>
     <include domain="file" path="." requireFlags="clientSideEncryption" />
     <include domain="database" path="." requireFlags="clientSideEncryption" />
