@@ -1,7 +1,10 @@
 // The only importer of moment-timezone. Intl is not used, because Hermes on iOS rejects some IANA names.
-import moment, { type MomentZone } from 'moment-timezone';
+import moment, { type MomentZone } from 'moment-timezone/moment-timezone';
 
+import zoneTable from './data/zones.json';
 import { type Instant, SECOND_MS } from './units';
+
+moment.tz.load(zoneTable);
 
 function getZone(timeZone: string): MomentZone {
   const zone = moment.tz.zone(timeZone);
