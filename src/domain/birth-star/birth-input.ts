@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { isSkippedDate } from '@/domain/almanac';
 import { type NamedLocation, namedLocationSchema } from '@/domain/places';
-import { getCivilDay, type IsoDate, isSupportedDate, resolveLocalDateTime } from '@/domain/time';
+import { type IsoDate, isSupportedDate, resolveLocalDateTime } from '@/domain/time';
 
 import type { Birth } from './profile';
 import { createTimedBirth } from './timed-birth';
@@ -70,8 +71,7 @@ function resolveBirthInput(input: BirthInput): Resolution {
   if (birthDate === null || place === null || errors.length > 0) return errors;
 
   if (!isSupportedDate(birthDate)) return ['dateUnsupported'];
-  const civilDay = getCivilDay(birthDate, place.timeZone);
-  if (civilDay.start >= civilDay.end) return ['dateSkipped'];
+  if (isSkippedDate(birthDate, place.timeZone)) return ['dateSkipped'];
   return isTimeUnknown ? resolveUnknownTime(birthDate, place, input) : resolveKnownTime(birthDate, place, input);
 }
 

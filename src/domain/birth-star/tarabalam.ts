@@ -1,7 +1,4 @@
-import { type ElementSpan, findAlmanacDayStart, listElementSpans } from '@/domain/almanac';
 import { getItem } from '@/domain/arrays';
-import type { GeoLocation } from '@/domain/places';
-import { addDays, type IsoDate } from '@/domain/time';
 
 export type TaraQuality = 'favourable' | 'unfavourable' | 'mixed';
 
@@ -27,10 +24,4 @@ const TARA_QUALITIES: readonly TaraQuality[] = [
 export function getTara(birthNakshatraIndex: number, dayNakshatraIndex: number): Tara {
   const offset = (dayNakshatraIndex - birthNakshatraIndex + NAKSHATRA_COUNT) % TARA_QUALITIES.length;
   return { index: offset + 1, quality: getItem(TARA_QUALITIES, offset) };
-}
-
-/** Returns the stars from the sunrise of `date` to the next sunrise, in order. The tara changes with each. */
-export function listDayStars(date: IsoDate, place: GeoLocation): ElementSpan[] {
-  const almanacDay = { start: findAlmanacDayStart(date, place), end: findAlmanacDayStart(addDays(date, 1), place) };
-  return listElementSpans('nakshatra', almanacDay);
 }

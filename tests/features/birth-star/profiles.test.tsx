@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { computeSiderealMoonLongitude } from '@/domain/almanac/ephemeris';
 import { listIntegers } from '@/domain/arrays';
@@ -38,6 +38,15 @@ async function changeBirthTime(time) {
   await pressControl('Save');
 }
 
+/** Delays each later call of `storage[method]` until the returned function is called. */
+function deferWrites(storage, method) {
+  const write = storage[method];
+  let resolveDelay;
+  const delay = new Promise((resolve) => (resolveDelay = resolve));
+  jest.spyOn(storage, method).mockImplementation((argument) => delay.then(() => write(argument)));
+  return () => act(async () => resolveDelay());
+}
+
 describe('the list', () => {
   test('opens the finder from its empty state', async () => {
     await renderApp();
@@ -57,6 +66,17 @@ describe('the list', () => {
 
     await pressControl('Person 101');
     expect(computeSiderealMoonLongitude).toHaveBeenCalled();
+  });
+
+  test.each([
+    ['meera', 'M'],
+    ['மீரா', 'மீ'],
+    ['प्रिया', 'प्रि'],
+    ['ശ്രീജ', 'ശ്രീ'],
+  ])('abbreviates %s to %s', async (label, expectedInitial) => {
+    await renderApp({ seeds: [seedProfiles([buildProfile(label)])] });
+    await openFromMore('Family birth stars');
+    expect(await screen.findByText(expectedInitial)).toBeOnTheScreen();
   });
 
   test('shows the other profiles and a banner when one record is corrupt', async () => {
@@ -128,6 +148,17 @@ describe('changing the birth details', () => {
     expect(screen.getByRole('button', { name: /^Meera/ })).toHaveTextContent(/Mrigashira · Pada 1/);
   });
 
+  test('stays on the result when the user leaves the form during the write', async () => {
+    const { storage } = await openProfile();
+    const finishWrites = deferWrites(storage, 'setMany');
+    await changeBirthTime('19:00');
+    await pressControl('Back');
+
+    await finishWrites();
+
+    expect(await findControl('Mrigashira', 'heading')).toBeOnTheScreen();
+  });
+
   test('keeps the form filled when the write fails', async () => {
     const { storage } = await openProfile();
     storage.setFailure('write');
@@ -145,6 +176,17 @@ describe('deleting', () => {
     await screen.findByText('Deleted Meera');
     await app.restartApp();
     await openFromMore('Family birth stars');
+
+    expect(await screen.findByText("Keep your family's stars here")).toBeOnTheScreen();
+  });
+
+  test('returns to the list after a double press', async () => {
+    const { storage } = await openProfile();
+    const finishWrites = deferWrites(storage, 'removeMany');
+    await pressControl('Delete');
+    await pressControl('Delete');
+
+    await finishWrites();
 
     expect(await screen.findByText("Keep your family's stars here")).toBeOnTheScreen();
   });

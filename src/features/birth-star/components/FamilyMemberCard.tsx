@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ElementSpan } from '@/domain/almanac';
+import { computeDayElements, type ElementSpan } from '@/domain/almanac';
 import { type BirthStarProfile, findChandrashtama, getTara, type TaraQuality } from '@/domain/birth-star';
+import type { GeoLocation } from '@/domain/places';
 import type { Instant, IsoDate } from '@/domain/time';
 import { useBirthFormatters } from '@/features/birth-star/use-birth-formatters';
 import type { Tone } from '@/shared/theme';
@@ -12,7 +13,7 @@ import { Text } from '@/shared/ui';
 import { FactorTile } from './FactorTile';
 import { ProfileCard } from './ProfileCard';
 
-type Props = { profile: BirthStarProfile; date: IsoDate; timeZone: string; dayStars: readonly ElementSpan[] };
+type Props = { profile: BirthStarProfile; date: IsoDate; place: GeoLocation };
 
 const QUALITY_TONES: Record<TaraQuality, Tone> = { favourable: 'accent', unfavourable: 'sun', mixed: 'raised' };
 
@@ -26,10 +27,11 @@ export function FamilyMemberCard(props: Props): ReactElement {
   );
 }
 
-function TaraTiles({ profile, date, timeZone, dayStars }: Props): ReactElement {
+function TaraTiles({ profile, date, place }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTimeOnDate } = useBirthFormatters();
-  const formatTime = (instant: Instant): string => formatTimeOnDate(instant, timeZone, date);
+  const formatTime = (instant: Instant): string => formatTimeOnDate(instant, place.timeZone, date);
+  const dayStars = computeDayElements(date, place).nakshatra;
 
   function describeTime(star: ElementSpan): string {
     if (dayStars.length === 1) return t('birthStar.span.allDay');
@@ -48,7 +50,7 @@ function TaraTiles({ profile, date, timeZone, dayStars }: Props): ReactElement {
   );
 }
 
-function ChandrashtamaStatus({ profile: { moonSignIndex }, date, timeZone }: Props): ReactElement {
+function ChandrashtamaStatus({ profile: { moonSignIndex }, date, place: { timeZone } }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDateTimeRange } = useBirthFormatters();
 
@@ -62,8 +64,9 @@ function ChandrashtamaStatus({ profile: { moonSignIndex }, date, timeZone }: Pro
 
   const chandrashtama = findChandrashtama(moonSignIndex, date, timeZone);
   const range = formatDateTimeRange(chandrashtama, timeZone);
-  if (chandrashtama.overlapsDate)
+  if (chandrashtama.overlapsDate) {
     return <FactorTile tone="danger" title={t('birthStar.family.chandrashtama')} caption={range} />;
+  }
   return <Text variant="small" color="textMuted">{`${t('birthStar.family.nextChandrashtama')}: ${range}`}</Text>;
 }
 

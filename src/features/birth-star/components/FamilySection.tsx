@@ -1,9 +1,9 @@
 import PersonAddIcon from '@material-symbols/svg-400/rounded/person_add.svg';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type BirthStarProfile, listDayStars } from '@/domain/birth-star';
+import type { BirthStarProfile } from '@/domain/birth-star';
 import type { GeoLocation } from '@/domain/places';
 import type { IsoDate } from '@/domain/time';
 import { useProfiles } from '@/features/birth-star/use-profiles';
@@ -57,7 +57,6 @@ export function FamilySection({ date, place }: Props): ReactElement {
 function FamilyMembers({ profiles, date, place }: Props & { profiles: readonly BirthStarProfile[] }): ReactElement {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const dayStars = useMemo(() => listDayStars(date, place), [date, place]);
 
   return (
     <>
@@ -66,8 +65,7 @@ function FamilyMembers({ profiles, date, place }: Props & { profiles: readonly B
           key={profile.id}
           profile={profile}
           date={date}
-          timeZone={place.timeZone}
-          dayStars={dayStars}
+          place={place}
         />
       ))}
       {profiles.length > visibleCount && (
@@ -82,6 +80,6 @@ function FamilyMembers({ profiles, date, place }: Props & { profiles: readonly B
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: 8, marginBottom: -4, flexDirection: 'row', alignItems: 'center' },
+  header: { marginTop: 8, marginBottom: -4, marginRight: -8, flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export function ProfileActions({ profile, onChangeDetails }: Props): ReactElemen
   async function deleteProfile(): Promise<void> {
     const isDeleted = await guardWrite(birthStarProfiles.getState().removeRecords([profile.id]));
     if (!isDeleted) return;
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast(t('birthStar.profiles.deleted', { label: profile.label }), {
       label: t('common.undo'),
       onPress: () => void guardWrite(saveProfile(profile)),

@@ -12,8 +12,8 @@ import { StarRing } from './StarRing';
 
 type Props = PropsWithChildren<{ profile: BirthStarProfile; caption?: string }>;
 
-/** The first character with the combining marks that follow it, such as an Indic vowel sign. */
-const FIRST_LETTER = /^.\p{M}*/u;
+/** The first character with its combining marks. Consonants that an Indic virama joins count as one character. */
+const INITIAL_PATTERN = /^(?:.[\u094d\u09cd\u0bcd\u0c4d\u0ccd\u0d4d])*.\p{M}*/u;
 
 /** A profile's label and stored star, which open its result, above `children`. */
 export function ProfileCard({ profile, caption, children }: Props): ReactElement {
@@ -37,7 +37,7 @@ export function ProfileCard({ profile, caption, children }: Props): ReactElement
             siderealMoonLongitude={null}
           >
             <Text weight="semibold" color="onHero">
-              {FIRST_LETTER.exec(label)?.[0].toUpperCase()}
+              {INITIAL_PATTERN.exec(label)?.[0].toUpperCase()}
             </Text>
           </StarRing>
         </HeroCard>

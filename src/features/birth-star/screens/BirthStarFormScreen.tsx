@@ -26,7 +26,7 @@ export function BirthStarFormScreen({ navigation, route }: ScreenProps<'BirthSta
       return;
     }
     const isSaved = await guardWrite(saveProfile({ ...birth, id: profile.id, label: profile.label }));
-    if (isSaved) navigation.goBack();
+    if (isSaved && navigation.isFocused()) navigation.goBack();
   }
 
   const form = useBirthForm(route.params?.birth, submitBirth);
