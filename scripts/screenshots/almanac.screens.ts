@@ -8,6 +8,7 @@ import { captureScreen } from './capture';
 const APIA = buildLocality('Apia', -13.83, -171.77, 'Pacific/Apia');
 const REYKJAVIK = buildLocality('Reykjavik', 64.15, -21.94, 'Atlantic/Reykjavik');
 const SYDNEY = buildLocality('Sydney', -33.87, 151.21, 'Australia/Sydney');
+const THIRUVANANTHAPURAM = buildLocality('Thiruvananthapuram', 8.52, 76.94, 'Asia/Kolkata');
 const TROMSO = buildLocality('Tromsø', 69.65, 18.96, 'Europe/Oslo');
 
 /** Each of these is captured in the Day view and on the Almanac screen. */
@@ -45,9 +46,15 @@ captureScreen('almanac', { isMainScreen: true }, openAlmanac);
 captureScreen('almanac-full', { isMainScreen: true, seeds: SAMPLE_SEEDS, height: 1900 }, openAlmanac);
 captureScreen('almanac-without-place', { place: null }, openAlmanac);
 
-captureScreen('almanac-from-day', {}, async ({ page, pressControl, t }) => {
-  await page.getByTestId('day-cell-2027-01-20').click();
+// A long place name, and a Friday, whose Rahu Kalam crosses noon and so has the longest time range.
+captureScreen('almanac-from-day', { place: THIRUVANANTHAPURAM, height: 1100 }, async ({ page, pressControl, t }) => {
+  await page.getByTestId('day-cell-2027-01-22').click();
   await pressControl(t('almanac.fullAlmanac'));
+});
+
+captureScreen('almanac-skipped-date', { now: '2011-12-29T20:00Z', place: APIA }, async (app) => {
+  await openAlmanac(app);
+  await app.pressControl(app.t('dates.next.day'));
 });
 
 captureScreen('almanac-term', {}, async (app) => {

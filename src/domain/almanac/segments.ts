@@ -7,7 +7,7 @@ export type Kalam = (typeof KALAMS)[number];
 const CHOGHADIYA_CYCLE = ['udveg', 'char', 'labh', 'amrit', 'kaal', 'shubh', 'rog'] as const;
 export type Choghadiya = (typeof CHOGHADIYA_CYCLE)[number];
 
-export type SegmentQuality = 'good' | 'neutral' | 'bad';
+type ChoghadiyaQuality = 'good' | 'neutral' | 'bad';
 
 /** One eighth of the daylight. `index` is 1-8, and `inauspicious` marks Rahu Kalam. */
 export type DaySegment = Interval & {
@@ -33,7 +33,7 @@ const KALAM_SEGMENTS: Record<Kalam, number[]> = {
 /** The choghadiya of segment 1, from Sunday to Saturday. */
 const FIRST_CHOGHADIYAS: Choghadiya[] = ['udveg', 'amrit', 'rog', 'labh', 'shubh', 'char', 'kaal'];
 
-const CHOGHADIYA_QUALITIES: Record<Choghadiya, SegmentQuality> = {
+const CHOGHADIYA_QUALITIES: Record<Choghadiya, ChoghadiyaQuality> = {
   amrit: 'good',
   shubh: 'good',
   labh: 'good',
@@ -68,9 +68,11 @@ export function getRahuKalam(segments: readonly DaySegment[]): DaySegment | null
   return segments.find((segment) => segment.kalam === 'rahuKalam') ?? null;
 }
 
-/** Returns the quality of the segment's choghadiya, which Rahu Kalam overrides. */
-export function getSegmentQuality(segment: DaySegment): SegmentQuality {
-  return segment.inauspicious ? 'bad' : CHOGHADIYA_QUALITIES[segment.choghadiya];
+/** Returns the quality of the segment's choghadiya. Rahu Kalam and Yamagandam override one that is not bad. */
+export function getSegmentQuality({ choghadiya, kalam }: DaySegment): ChoghadiyaQuality | 'overridden' {
+  const quality = CHOGHADIYA_QUALITIES[choghadiya];
+  const isAvoided = kalam === 'rahuKalam' || kalam === 'yamagandam';
+  return isAvoided && quality !== 'bad' ? 'overridden' : quality;
 }
 
 /** Returns the middle fifteenth of `daylight`, or `null` on Wednesday, when it is not observed. */

@@ -17,6 +17,7 @@ export * from './Divider';
 export * from './DropdownButton';
 export * from './EmptyView';
 export * from './FieldError';
+export * from './FittedText';
 export * from './FullScreenModal';
 export * from './Header';
 export * from './Icon';

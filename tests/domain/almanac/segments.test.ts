@@ -35,10 +35,14 @@ describe('listDaySegments', () => {
   });
 });
 
-test('getSegmentQuality lets Rahu Kalam override a good choghadiya', () => {
-  const rahuKalam = listDaySegments(INTERVAL, THURSDAY)[5];
-  expect(rahuKalam.choghadiya).toBe('amrit');
-  expect(getSegmentQuality(rahuKalam)).toBe('bad');
+test.each([
+  ['amrit', null, 'good'],
+  ['amrit', 'gulika', 'good'],
+  ['amrit', 'rahuKalam', 'overridden'],
+  ['shubh', 'yamagandam', 'overridden'],
+  ['udveg', 'yamagandam', 'bad'],
+])('getSegmentQuality rates %s in kalam %s as %s', (choghadiya, kalam, expectedQuality) => {
+  expect(getSegmentQuality({ choghadiya, kalam })).toBe(expectedQuality);
 });
 
 describe('getAbhijitMuhurta', () => {

@@ -50,10 +50,10 @@ describe('panchang', () => {
 
 describe('segments', () => {
   test.each([
-    'Segment 1, 6:35 – 8:01 AM, Yamagandam, Shubh · good',
+    "Segment 1, 6:35 – 8:01 AM, Yamagandam, Shubh · doesn't apply",
     'Segment 3, 9:26 – 10:52 AM, Gulika Kalam, Udveg · poor, Now',
     'Segment 4, 10:52 AM – 12:18 PM, Char · fair',
-    'Segment 6, 1:44 – 3:09 PM, Rahu Kalam · avoid, Amrit',
+    "Segment 6, 1:44 – 3:09 PM, Rahu Kalam · avoid, Amrit · doesn't apply",
   ])('include "%s"', async (name) => {
     await renderAlmanac();
 
@@ -139,6 +139,15 @@ describe('date', () => {
     await pressControl('Next day');
 
     expect(screen.getByText('Home skipped this date')).toBeOnTheScreen();
+  });
+
+  test('returns to today from a date that the zone skipped', async () => {
+    await renderAlmanac('2011-12-29', APIA);
+    await pressControl('Next day');
+
+    await pressControl('Today');
+
+    expect(screen.getByText('Thu, 29 Dec 2011')).toBeOnTheScreen();
   });
 });
 

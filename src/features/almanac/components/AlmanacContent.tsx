@@ -7,22 +7,18 @@ import { usePanchangFacts } from '@/features/almanac/use-panchang-facts';
 import { FamilySection } from '@/features/birth-star';
 import { RowCard, SectionTitle } from '@/shared/ui';
 
-import { AlmanacToolbar } from './AlmanacToolbar';
 import { DaySegments } from './DaySegments';
 import { SkippedDateView } from './SkippedDateView';
 import { SkyTimesCard } from './SkyTimesCard';
 import { TermRow } from './TermRow';
 
-type Props = DayProps & { onShowToday?: () => void };
-
-export function AlmanacContent({ date, place, onShowToday }: Props): ReactElement {
+export function AlmanacContent({ date, place }: DayProps): ReactElement {
   const { t } = useTranslation();
   const facts = usePanchangFacts(date, place);
   if (isSkippedDate(date, place.timeZone)) return <SkippedDateView date={date} place={place} />;
 
   return (
     <>
-      <AlmanacToolbar date={date} place={place} onShowToday={onShowToday} />
       <SkyTimesCard date={date} place={place} />
       <RowCard>
         <TermRow term="tithi" facts={facts} />

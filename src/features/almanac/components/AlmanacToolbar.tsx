@@ -3,43 +3,49 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isSkippedDate } from '@/domain/almanac';
 import type { DayProps } from '@/features/almanac/day-props';
 import { useShareText } from '@/features/almanac/use-share-text';
-import { useRegionalDateLabel } from '@/features/festivals';
+import { PlaceChip } from '@/features/places';
 import { useServices } from '@/platform';
-import { Chip, IconButton, Text } from '@/shared/ui';
+import { Chip, CompactView, IconButton } from '@/shared/ui';
 
 type Props = DayProps & {
   /** Omitted while today is shown. */
   onShowToday?: () => void;
 };
 
-/** The date in the user's calendar tradition, with the Today and Share actions. */
+/** The place whose almanac is shown, with the Today and Share actions. */
 export function AlmanacToolbar({ date, place, onShowToday }: Props): ReactElement {
   const { t } = useTranslation();
-  const { shareSheet } = useServices();
-  const regionalDate = useRegionalDateLabel(date);
-  const shareText = useShareText(date, place);
-
   return (
-    <View style={styles.toolbar}>
-      <Text variant="caption" weight="medium" color="textMuted" style={styles.regionalDate}>
-        {regionalDate}
-      </Text>
-      {onShowToday && <Chip label={t('dates.today')} onPress={onShowToday} />}
-      <IconButton
-        icon={ShareIcon}
-        size={22}
-        color="accent"
-        accessibilityLabel={t('common.share')}
-        onPress={() => void shareSheet.shareText(shareText)}
-      />
-    </View>
+    <CompactView style={styles.toolbar}>
+      <PlaceChip />
+      <View style={styles.actions}>
+        {onShowToday && <Chip label={t('dates.today')} onPress={onShowToday} />}
+        {!isSkippedDate(date, place.timeZone) && <ShareButton date={date} place={place} />}
+      </View>
+    </CompactView>
+  );
+}
+
+function ShareButton({ date, place }: DayProps): ReactElement {
+  const { t } = useTranslation();
+  const { shareSheet } = useServices();
+  const shareText = useShareText(date, place);
+  return (
+    <IconButton
+      icon={ShareIcon}
+      size={22}
+      color="accent"
+      accessibilityLabel={t('common.share')}
+      onPress={() => void shareSheet.shareText(shareText)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   // The touch targets overlap the surrounding gaps instead of adding to them.
-  toolbar: { marginTop: -4, marginBottom: -12, marginRight: -8, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  regionalDate: { flex: 1 },
+  toolbar: { marginTop: -4, marginBottom: -8, flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  actions: { marginRight: -8, flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -1,44 +1,47 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { addDays, type IsoDate, MAX_DATE, MIN_DATE } from '@/domain/time';
-import { PlaceChip } from '@/features/places';
+import { useRegionalDateLabel } from '@/features/festivals';
 import { useFormatters } from '@/shared/i18n';
 import { PAGE_MARGIN } from '@/shared/theme';
-import { CompactView, DateSheet, Stepper, Text, Touchable } from '@/shared/ui';
+import { Card, DateSheet, Stepper, Text, Touchable } from '@/shared/ui';
 
 type Props = { date: IsoDate; onDateChange: (date: IsoDate) => void };
 
-/** The date and place whose almanac is shown, with the controls that change them. */
+/** The date whose almanac is shown, also in the user's calendar tradition, with the controls that change it. */
 export function DateBar({ date, onDateChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const regionalDate = useRegionalDateLabel(date);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <>
-      <CompactView style={styles.bar}>
-        <View style={styles.stepper}>
-          <Stepper
-            unit="day"
-            hasPrevious={date > MIN_DATE}
-            hasNext={date < MAX_DATE}
-            onStep={(step) => onDateChange(addDays(date, step))}
+      <Card style={styles.bar}>
+        <Stepper
+          unit="day"
+          hasPrevious={date > MIN_DATE}
+          hasNext={date < MAX_DATE}
+          onStep={(step) => onDateChange(addDays(date, step))}
+        >
+          <Touchable
+            accessibilityLabel={[t('dates.chooseDate'), formatDate(date, 'full'), regionalDate]
+              .filter(Boolean)
+              .join(', ')}
+            onPress={() => setIsPickerOpen(true)}
+            style={styles.date}
           >
-            <Touchable
-              accessibilityLabel={`${t('dates.chooseDate')}, ${formatDate(date, 'full')}`}
-              onPress={() => setIsPickerOpen(true)}
-              style={styles.date}
-            >
-              <Text variant="heading" align="center">
-                {formatDate(date, 'weekdayYear')}
-              </Text>
-            </Touchable>
-          </Stepper>
-        </View>
-        <PlaceChip />
-      </CompactView>
+            <Text variant="heading" align="center">
+              {formatDate(date, 'weekdayYear')}
+            </Text>
+            <Text variant="caption" color="textMuted" align="center">
+              {regionalDate}
+            </Text>
+          </Touchable>
+        </Stepper>
+      </Card>
       {isPickerOpen && (
         <DateSheet
           title={t('dates.chooseDate')}
@@ -52,8 +55,6 @@ export function DateBar({ date, onDateChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: PAGE_MARGIN, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  // The minimum width keeps the chip on the same line while the date's width changes.
-  stepper: { minWidth: 232, flexGrow: 1, flexShrink: 1, marginLeft: -14, marginRight: -6 },
+  bar: { marginHorizontal: PAGE_MARGIN, marginBottom: 4, paddingHorizontal: 0, paddingVertical: 4 },
   date: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import { containsInstant, type Instant, roundToMinute } from '@/domain/time';
 import type { DayProps } from '@/features/almanac/day-props';
 import { useDayFormatters } from '@/features/almanac/use-day-formatters';
 import { useNow } from '@/platform';
-import { Banner, Text } from '@/shared/ui';
+import { Banner } from '@/shared/ui';
 
 import { SegmentChart } from './SegmentChart';
 import { SegmentRow } from './SegmentRow';
@@ -24,15 +24,12 @@ export function DaySegments({ date, place }: DayProps): ReactElement {
 
   return (
     <>
-      <SegmentChart daylight={daylight} segments={segments} now={now}>
-        {/* The arc has a fixed size, and the table repeats this text at the user's font scale. */}
-        <Text variant="caption" weight="medium" color="danger" align="center" allowFontScaling={false}>
-          {t('names.terms.rahuKalam')}
-        </Text>
-        <Text weight="semibold" align="center" allowFontScaling={false}>
-          {formatInterval(getRahuKalam(segments))}
-        </Text>
-      </SegmentChart>
+      <SegmentChart
+        daylight={daylight}
+        segments={segments}
+        now={now}
+        rahuKalamRange={formatInterval(getRahuKalam(segments))}
+      />
       <View style={styles.table}>
         {segments.map((segment) => (
           <SegmentRow

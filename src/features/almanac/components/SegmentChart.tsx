@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -7,11 +8,11 @@ import { containsInstant, type Instant, type Interval } from '@/domain/time';
 import { getElapsedFraction, type Point } from '@/features/almanac/chart-geometry';
 import { getSegmentColors } from '@/features/almanac/colors';
 import { useColors } from '@/shared/theme';
-import { CompactView, Text } from '@/shared/ui';
+import { CompactView, FittedText, Text } from '@/shared/ui';
 
 import { BodyMarker } from './BodyMarker';
 
-type Props = PropsWithChildren<{ daylight: Interval; segments: readonly DaySegment[]; now: Instant }>;
+type Props = { daylight: Interval; segments: readonly DaySegment[]; now: Instant; rahuKalamRange: string };
 
 const WIDTH = 288;
 const HEIGHT = 156;
@@ -20,6 +21,7 @@ const BAND_RADIUS = 104;
 const BAND_WIDTH = 30;
 const SUN_PATH_RADIUS = 131;
 const LABEL_SIZE = 24;
+const MAX_RANGE_WIDTH = 160;
 
 /** Half of the gap between two segments, as a fraction of the semicircle. */
 const GAP_FRACTION = 0.004;
@@ -35,8 +37,9 @@ function buildArcPath(startFraction: number, endFraction: number, radius: number
   return `M${start.x} ${start.y}A${radius} ${radius} 0 0 1 ${end.x} ${end.y}`;
 }
 
-/** The segments along the Sun's arc, around `children`. Screen readers skip it, because the table has the same facts. */
-export function SegmentChart({ daylight, segments, now, children }: Props): ReactElement {
+/** The segments along the Sun's arc. Screen readers skip it, because the table has the same facts. */
+export function SegmentChart({ daylight, segments, now, rahuKalamRange }: Props): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
 
   return (
@@ -61,7 +64,14 @@ export function SegmentChart({ daylight, segments, now, children }: Props): Reac
           </View>
         );
       })}
-      <View style={styles.summary}>{children}</View>
+      <View style={styles.summary}>
+        <Text variant="caption" weight="medium" color="danger" align="center">
+          {t('names.terms.rahuKalam')}
+        </Text>
+        <FittedText variant="heading" maxWidth={MAX_RANGE_WIDTH}>
+          {rahuKalamRange}
+        </FittedText>
+      </View>
     </CompactView>
   );
 }
@@ -88,5 +98,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  summary: { position: 'absolute', left: 62, right: 62, bottom: 20 },
+  summary: { position: 'absolute', left: 0, right: 0, bottom: 16 },
 });

@@ -9,24 +9,14 @@ import { Badge, Text, Touchable } from '@/shared/ui';
 
 type Props = { segment: DaySegment; timeRange: string; isCurrent: boolean; onPress: () => void };
 
-/** Rahu Kalam overrides its choghadiya, which is then named without a rating. */
-function useSegmentLabels(segment: DaySegment): { kalamLabel: string | null; choghadiyaLabel: string } {
-  const { t } = useTranslation();
-  const name = t(`almanac.choghadiya.${segment.choghadiya}`);
-  if (segment.inauspicious) {
-    return { kalamLabel: t('almanac.segments.avoid', { name: t('names.terms.rahuKalam') }), choghadiyaLabel: name };
-  }
-  return {
-    kalamLabel: segment.kalam && t(`names.terms.${segment.kalam}`),
-    choghadiyaLabel: t(`almanac.segments.${getSegmentQuality(segment)}`, { name }),
-  };
-}
-
 export function SegmentRow({ segment, timeRange, isCurrent, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { kalamLabel, choghadiyaLabel } = useSegmentLabels(segment);
   const { foreground, background } = getSegmentColors(segment);
+  const kalamName = segment.kalam && t(`names.terms.${segment.kalam}`);
+  const kalamLabel = segment.inauspicious ? t('almanac.segments.avoid', { name: kalamName }) : kalamName;
+  const choghadiyaName = t(`almanac.choghadiya.${segment.choghadiya}`);
+  const choghadiyaLabel = t(`almanac.segments.${getSegmentQuality(segment)}`, { name: choghadiyaName });
   const labelParts = [
     t('almanac.segments.segment', { index: segment.index }),
     timeRange,
@@ -45,20 +35,26 @@ export function SegmentRow({ segment, timeRange, isCurrent, onPress }: Props): R
         {segment.index}
       </Text>
       <View style={styles.content}>
-        <View style={styles.period}>
+        <View style={styles.line}>
           <Text variant="caption" color={foreground} isTabular>
             {timeRange}
           </Text>
+          <Text variant="caption" color={foreground}>
+            {choghadiyaLabel}
+          </Text>
+        </View>
+        <View style={styles.line}>
           {kalamLabel !== null && (
             <Text variant="caption" weight="semibold" color={foreground}>
               {kalamLabel}
             </Text>
           )}
+          {isCurrent && (
+            <View style={styles.badge}>
+              <Badge label={t('almanac.segments.now')} tone="inverse" size="small" />
+            </View>
+          )}
         </View>
-        {isCurrent && <Badge label={t('almanac.segments.now')} tone="inverse" size="small" />}
-        <Text variant="caption" color={foreground} align="right" style={styles.choghadiya}>
-          {choghadiyaLabel}
-        </Text>
       </View>
     </Touchable>
   );
@@ -73,7 +69,13 @@ const styles = StyleSheet.create({
     gap: 14,
     borderRadius: 8,
   },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2 },
-  period: { flexShrink: 1 },
-  choghadiya: { flexGrow: 1 },
+  content: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  badge: { marginLeft: 'auto', marginTop: 2 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { clampDate, type IsoDate } from '@/domain/time';
 import { AlmanacContent } from '@/features/almanac/components/AlmanacContent';
+import { AlmanacToolbar } from '@/features/almanac/components/AlmanacToolbar';
 import { DateBar } from '@/features/almanac/components/DateBar';
 import { BirthStarChip } from '@/features/birth-star';
 import { LocationBanner, PlacePrompt, useActivePlace } from '@/features/places';
@@ -28,11 +29,14 @@ export function AlmanacScreen({ route }: ScreenProps<'Almanac'>): ReactElement {
       <ScrollBody>
         <LocationBanner />
         {place ? (
-          <AlmanacContent
-            date={date}
-            place={place}
-            onShowToday={date === today ? undefined : () => selectDate(today)}
-          />
+          <>
+            <AlmanacToolbar
+              date={date}
+              place={place}
+              onShowToday={date === today ? undefined : () => selectDate(today)}
+            />
+            <AlmanacContent date={date} place={place} />
+          </>
         ) : (
           <PlacePrompt size="full" />
         )}

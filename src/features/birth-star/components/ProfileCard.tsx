@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BirthStarProfile } from '@/domain/birth-star';
 import { useBirthFormatters } from '@/features/birth-star/use-birth-formatters';
 import { useAppNavigation } from '@/shared/navigation';
-import { Card, Icon, Text, Touchable } from '@/shared/ui';
+import { Card, FittedText, Icon, Text, Touchable } from '@/shared/ui';
 
 import { HeroCard } from './HeroCard';
 import { StarRing } from './StarRing';
@@ -36,9 +36,9 @@ export function ProfileCard({ profile, caption, children }: Props): ReactElement
             moonSignIndices={moonSignIndex === null ? [] : [moonSignIndex]}
             siderealMoonLongitude={null}
           >
-            <Text weight="semibold" color="onHero">
+            <FittedText weight="semibold" color="onHero" maxWidth={26}>
               {INITIAL_PATTERN.exec(label)?.[0].toUpperCase()}
-            </Text>
+            </FittedText>
           </StarRing>
         </HeroCard>
         <View style={styles.texts}>

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { BirthResult } from '@/features/birth-star/use-birth-result';
-import { Text } from '@/shared/ui';
+import { FittedText, Text } from '@/shared/ui';
 
 import { HeroCard } from './HeroCard';
 import { StarRing } from './StarRing';
 
 const RING_SIZE = 248;
-
-/** A longer name does not fit inside the ring at the display size. No name has room for font scaling. */
-const MAX_DISPLAY_NAME_LENGTH = 7;
+const MAX_CAPTION_WIDTH = 120;
+const MAX_NAME_WIDTH = 160;
 
 export function ResultHero({ result }: { result: BirthResult }): ReactElement {
   const { t } = useTranslation();
   const { birth, details, possibleMoonSignIndices, siderealMoonLongitude, starName } = result;
+  const nameLines = starName.split(' ');
 
   return (
     <HeroCard style={styles.card}>
@@ -25,18 +25,17 @@ export function ResultHero({ result }: { result: BirthResult }): ReactElement {
         moonSignIndices={possibleMoonSignIndices}
         siderealMoonLongitude={siderealMoonLongitude}
       >
-        <Text variant="caption" color="textMuted" align="center">
+        <FittedText variant="caption" color="textMuted" maxWidth={MAX_CAPTION_WIDTH}>
           {t('birthStar.result.position', { index: birth.nakshatraIndex })}
-        </Text>
-        <Text
+        </FittedText>
+        <FittedText
           role="heading"
-          variant={starName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+          variant={nameLines.length > 1 ? 'title' : 'display'}
           color="onHero"
-          align="center"
-          allowFontScaling={false}
+          maxWidth={MAX_NAME_WIDTH}
         >
-          {starName.replace(' ', '\n')}
-        </Text>
+          {nameLines.join('\n')}
+        </FittedText>
         <Text weight="semibold" color="sunText" align="center">
           {birth.pada === null ? t('birthStar.result.padaUnknown') : t('birthStar.pada', { pada: birth.pada })}
         </Text>
