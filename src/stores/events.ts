@@ -31,7 +31,8 @@ export type EventsState = {
   createEvent: (fields: EventFields, options: SaveOptions) => Promise<CalendarEvent>;
   /** `original` is the event as the editor opened it. A change that a sync has made since then is not overwritten. */
   updateEvent: (original: CalendarEvent, fields: EventFields, options: SaveOptions) => Promise<CalendarEvent>;
-  deleteEvent: (id: string) => Promise<void>;
+  /** Like `updateEvent`, gives a conflict when a sync has changed the event since `original`. */
+  deleteEvent: (original: CalendarEvent) => Promise<void>;
   runTransaction: RunTransaction;
 };
 
@@ -95,10 +96,10 @@ export async function loadEventsStore({ storage, clock }: Pick<Services, 'storag
         }));
         return savedEvents[0];
       },
-      deleteEvent: async (id) => {
+      deleteEvent: async (original) => {
         await runEdit((events, { now }) => {
-          const event = events.findById(id);
-          return event === null ? {} : applyDelete(event, now);
+          const event = events.findById(original.id);
+          return event === null ? {} : applyDelete(event, original, now);
         });
       },
     };

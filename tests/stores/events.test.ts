@@ -34,7 +34,7 @@ test('loads a created event after a restart', async () => {
 
 test('removes the key of a deleted event', async () => {
   const event = await createEvent();
-  await store.getState().deleteEvent(event.id);
+  await store.getState().deleteEvent(event);
   expect(storage.entries.size).toBe(0);
 });
 

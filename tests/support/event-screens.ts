@@ -4,8 +4,9 @@ import { loadEventsStore } from '@/stores/events';
 import { seedEvents } from '@dev/sample-data/events';
 
 import { buildEvent } from './events';
-import { fillField, findControl, openFromMore, openTab, pressControl } from './interactions';
+import { fillField, openTab, pressControl } from './interactions';
 import { renderApp } from './render-app';
+import { signInFromSettings } from './sync-interactions';
 
 /** Renders the app with one stored event, by default "Dentist" on 15 January 2027, 10:00-10:45. */
 export function renderAppWithEvent(eventOverrides = {}, standInOverrides = {}) {
@@ -27,9 +28,7 @@ export async function saveEvent() {
 }
 
 export async function signInAndOpenCalendar() {
-  await openFromMore('Settings');
-  await pressControl('Sign in with Google');
-  await findControl('Sign out');
+  await signInFromSettings();
   await openTab('Calendar');
 }
 

@@ -60,7 +60,7 @@ export async function createSyncFixture() {
     getFailure: () => activeController.status.getState().failure,
     listEvents: () => getEvents().listEvents(),
     listRequests: (operation) => google.requests.filter((request) => request.operation === operation),
-    deleteEvent: ({ id }) => eventsStore.getState().deleteEvent(id),
+    deleteEvent: ({ id }) => eventsStore.getState().deleteEvent(getEvents().findById(id)),
     editEvent: ({ id }, overrides, options = {}) => {
       const event = getEvents().findById(id);
       return eventsStore.getState().updateEvent(event, { ...event, ...overrides }, { ...getSaveOptions(), ...options });

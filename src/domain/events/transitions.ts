@@ -47,19 +47,24 @@ function disableSync(event: CalendarEvent, { removeFromGoogle }: SaveOptions): C
   return { ...event, syncState: 'local', conflictingVersion: null, isRejected: false };
 }
 
-function applyFields(current: CalendarEvent, { original, fields }: EventEdit, now: Instant): CalendarEvent {
-  const edited = { ...current, ...fields, updatedAt: now };
-  if (isSameContent(fields, original) || isSameContent(fields, current)) return { ...edited, ...getContent(current) };
-  if (current.syncState !== 'synced' && current.syncState !== 'pending') return edited;
+/** Turns a change that a sync made after the editor opened into a conflict, because the user has not seen it. */
+function markUnseenChange(current: CalendarEvent, original: CalendarEvent): CalendarEvent {
+  if (current.syncState !== 'synced' || current.remoteEtag === null || isSameContent(current, original)) return current;
+  return {
+    ...current,
+    syncState: 'conflict',
+    conflictingVersion: { etag: current.remoteEtag, content: getContent(current) },
+    remoteEtag: original.remoteEtag ?? current.remoteEtag,
+    remoteContent: getContent(original),
+  };
+}
 
-  const wasChangedBySync = current.syncState === 'synced' && !isSameContent(current, original);
-  if (wasChangedBySync && current.remoteEtag !== null) {
-    const conflictingVersion = { etag: current.remoteEtag, content: getContent(current) };
-    const remoteEtag = original.remoteEtag ?? current.remoteEtag;
-    const remoteContent = getContent(original);
-    return { ...edited, syncState: 'conflict', conflictingVersion, remoteEtag, remoteContent };
+function applyFields(current: CalendarEvent, { original, fields }: EventEdit, now: Instant): CalendarEvent {
+  if (isSameContent(fields, original) || isSameContent(fields, current)) {
+    return { ...current, ...fields, ...getContent(current), updatedAt: now };
   }
-  return { ...edited, syncState: 'pending', isRejected: false };
+  const edited = { ...markUnseenChange(current, original), ...fields, updatedAt: now, isRejected: false };
+  return edited.syncState === 'synced' ? { ...edited, syncState: 'pending' } : edited;
 }
 
 /** Applies an edit to `current`, the stored event, which a sync may have changed or removed since the editor opened. */
@@ -71,6 +76,8 @@ export function applyEdit(current: CalendarEvent | null, edit: EventEdit, contex
   return edited.syncEnabled ? enableSync(edited, context) : disableSync(edited, context);
 }
 
-export function applyDelete(event: CalendarEvent, now: Instant): EventChanges {
-  return hasGoogleCopy(event) ? { savedEvents: [toTombstone(event, now)] } : { removedIds: [event.id] };
+/** Deletes `current`, the stored event. `original` is the event as the editor opened it. */
+export function applyDelete(current: CalendarEvent, original: CalendarEvent, now: Instant): EventChanges {
+  if (!hasGoogleCopy(current)) return { removedIds: [current.id] };
+  return { savedEvents: [toTombstone(markUnseenChange(current, original), now)] };
 }

@@ -114,7 +114,7 @@ describe('applyDelete', () => {
     ['an event that was never sent', UNSENT_EVENT],
     ['an event in conflict with a remote delete', buildSyncedEvent({ syncState: 'conflict' })],
   ])('removes %s', (_description, event) => {
-    expect(applyDelete(event, 0)).toEqual({ removedIds: [event.id] });
+    expect(applyDelete(event, event, 0)).toEqual({ removedIds: [event.id] });
   });
 
   test.each([
@@ -122,6 +122,16 @@ describe('applyDelete', () => {
     ['an insert without a response', 'deletePending', { ...UNSENT_EVENT, sentContent: buildContent() }],
     ['an event whose copy was left in Google', 'local', buildSyncedEvent({ syncEnabled: false, syncState: 'local' })],
   ])('turns %s into a %s tombstone', (_description, expectedState, event) => {
-    expect(applyDelete(event, 0)).toMatchObject({ savedEvents: [{ syncState: expectedState, isDeleted: true }] });
+    expect(applyDelete(event, event, 0)).toMatchObject({
+      savedEvents: [{ syncState: expectedState, isDeleted: true }],
+    });
+  });
+
+  test('gives a conflict when a sync changed the event in the open editor', () => {
+    const content = buildContent({ notes: 'Bring X-rays' });
+    const current = buildSyncedEvent({ ...content, remoteContent: content, remoteEtag: '"2"' });
+    expect(applyDelete(current, buildSyncedEvent(), 0).savedEvents).toMatchObject([
+      { syncState: 'conflict', isDeleted: true, conflictingVersion: { etag: '"2"', content } },
+    ]);
   });
 });

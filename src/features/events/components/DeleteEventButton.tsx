@@ -2,12 +2,13 @@ import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CalendarEvent } from '@/domain/events';
 import { Button, Dialog, useWriteGuard } from '@/shared/ui';
 import { useStores } from '@/stores';
 
-type Props = { eventId: string; isInGoogle: boolean; onDeleted: () => void };
+type Props = { event: CalendarEvent; isInGoogle: boolean; onDeleted: () => void };
 
-export function DeleteEventButton({ eventId, isInGoogle, onDeleted }: Props): ReactElement {
+export function DeleteEventButton({ event, isInGoogle, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   const { events } = useStores();
   const guardWrite = useWriteGuard();
@@ -15,7 +16,7 @@ export function DeleteEventButton({ eventId, isInGoogle, onDeleted }: Props): Re
 
   async function deleteEvent(): Promise<void> {
     setIsDialogOpen(false);
-    if (await guardWrite(events.getState().deleteEvent(eventId))) onDeleted();
+    if (await guardWrite(events.getState().deleteEvent(event))) onDeleted();
   }
 
   return (

@@ -66,7 +66,7 @@ export function EventEditor({ initialFields, original }: Props): ReactElement {
         {wasDeletedInGoogle && <Banner icon={EventBusyIcon} message={t('events.editor.deletedInGoogle')} />}
         <EventFormFields form={form} storedEvent={storedEvent} />
         {original && !wasDeletedInGoogle && (
-          <DeleteEventButton eventId={original.id} isInGoogle={isInGoogle} onDeleted={() => setIsClosing(true)} />
+          <DeleteEventButton event={original} isInGoogle={isInGoogle} onDeleted={() => setIsClosing(true)} />
         )}
       </ScrollBody>
       <DiscardGuard hasUnsavedChanges={form.isDirty && !isClosing} />
