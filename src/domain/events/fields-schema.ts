@@ -24,8 +24,8 @@ function isSupportedInstant(instant: number): boolean {
 }
 
 /**
- * Creates the rules of the editable fields. Text is trimmed, and empty notes become `null`. Text that equals
- * `original`'s is accepted at any length, so that editing an imported event never forces a change to its title.
+ * Creates the rules of the editable fields. Text is trimmed, and empty notes become `null`. A value that equals
+ * `original`'s is accepted beyond the limits, so that editing one field of an imported event forces no other change.
  */
 export function createEventFieldsSchema(original: EventContent | null): z.ZodType<EventFields, EventFields> {
   const commonShape = {
@@ -43,8 +43,9 @@ export function createEventFieldsSchema(original: EventContent | null): z.ZodTyp
     reminderMinutes: z.literal(REMINDER_MINUTES).nullable(),
     syncEnabled: z.boolean(),
   };
-  const date = z.string().refine(isSupportedDate, 'dateOutOfRange');
-  const instant = z.number().refine(isSupportedInstant, 'dateOutOfRange');
+  const isUnchanged = (value: string | number): boolean => value === original?.start || value === original?.end;
+  const date = z.string().refine((value) => isSupportedDate(value) || isUnchanged(value), 'dateOutOfRange');
+  const instant = z.number().refine((value) => isSupportedInstant(value) || isUnchanged(value), 'dateOutOfRange');
 
   return z
     .discriminatedUnion('allDay', [

@@ -41,3 +41,8 @@ test.each([0, 500])('accepts an unchanged imported title of %i characters', (len
   const title = 'a'.repeat(length);
   expect(listErrors({ title }, buildEvent({ title }))).toEqual([]);
 });
+
+test('accepts the unchanged end of an imported event that lasts beyond 2100', () => {
+  const fields = buildEventFields({ allDay: true, start: '2027-01-10', end: '9999-12-30' });
+  expect(createEventFieldsSchema(fields).parse(fields)).toEqual(fields);
+});

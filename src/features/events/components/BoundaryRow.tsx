@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getBoundaryDate, type ScheduleBoundary, setBoundaryDate, setBoundaryTime } from '@/domain/event-editing';
 import type { EventSchedule } from '@/domain/events';
-import { parseDate, toLocalTime } from '@/domain/time';
+import { clampDate, parseDate, toLocalTime } from '@/domain/time';
 import { useDeviceTimeZone, useServices, useToday } from '@/platform';
 import { useFormatters } from '@/shared/i18n';
 import { Chip, DateSheet, FieldError, Text } from '@/shared/ui';
@@ -53,7 +53,7 @@ export function BoundaryRow({ boundary, schedule, error, onChange }: Props): Rea
       {activePicker === 'date' && (
         <DateSheet
           title={t(`events.editor.${boundary}.date`)}
-          date={date}
+          date={clampDate(date)}
           onApply={(nextDate) => onChange(setBoundaryDate(schedule, boundary, nextDate, timeZone))}
           onClose={() => setActivePicker(null)}
         />
