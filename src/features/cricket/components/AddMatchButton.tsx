@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@/api/cricket';
 import { HOUR_MS } from '@/domain/time';
-import { useMatchStart } from '@/features/cricket/hooks/use-match-texts';
 import { formatMatchTitle, joinTexts } from '@/features/cricket/match-text';
+import { useMatchStart } from '@/features/cricket/use-match-texts';
 import { type NewEventParams, useAppNavigation } from '@/shared/navigation';
 import { Button } from '@/shared/ui';
 

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Match, MatchResponse } from '@/api/cricket';
 import { findCurrentInnings, listTeamScores } from '@/domain/cricket';
-import { useStatusText, useTimingText } from '@/features/cricket/hooks/use-match-texts';
 import { formatMatchCaption, formatTeamScore, getTeamName, getTeamNameLanguage } from '@/features/cricket/match-text';
+import { useStatusText, useTimingText } from '@/features/cricket/use-match-texts';
 import { useAppNavigation } from '@/shared/navigation';
 import { Card, Text, Touchable } from '@/shared/ui';
 

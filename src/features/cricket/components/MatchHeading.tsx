@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MatchResponse } from '@/api/cricket';
-import { useIsOutdated } from '@/features/cricket/hooks/use-is-outdated';
-import { useTimingText } from '@/features/cricket/hooks/use-match-texts';
 import { formatMatchCaption } from '@/features/cricket/match-text';
+import { useIsOutdated } from '@/features/cricket/use-is-outdated';
+import { useTimingText } from '@/features/cricket/use-match-texts';
 import { Badge, Text } from '@/shared/ui';
 
 export function MatchHeading({ match, fetchedAt }: MatchResponse): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@/api/cricket';
-import { useMatchStart } from '@/features/cricket/hooks/use-match-texts';
 import { getTeamName, joinTexts } from '@/features/cricket/match-text';
+import { useMatchStart } from '@/features/cricket/use-match-texts';
 import { useFormatters } from '@/shared/i18n';
 import { DetailRow, RowCard, SectionTitle } from '@/shared/ui';
 

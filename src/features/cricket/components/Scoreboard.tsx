@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Match, MatchResponse } from '@/api/cricket';
 import { formatScore, listTeamScores, type TeamScore } from '@/domain/cricket';
-import { useStatusText } from '@/features/cricket/hooks/use-match-texts';
 import { formatOversText, getTeamName, getTeamNameLanguage } from '@/features/cricket/match-text';
+import { useStatusText } from '@/features/cricket/use-match-texts';
 import { Card, CompactView, Text } from '@/shared/ui';
 
 import { MatchHeading } from './MatchHeading';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOutdated } from '@/features/cricket/hooks/use-is-outdated';
+import { useIsOutdated } from '@/features/cricket/use-is-outdated';
 import { useAsOfText } from '@/features/feeds';
 import { Text } from '@/shared/ui';
 

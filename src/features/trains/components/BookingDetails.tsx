@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Booking, findJourneyTimes, getJourneyInterval } from '@/domain/trains';
-import { useSaveRecentPnr } from '@/features/trains/hooks/use-recent-pnrs';
-import { useTimetable } from '@/features/trains/hooks/use-timetable';
 import { formatRoute, formatTrain } from '@/features/trains/train-text';
+import { useSaveRecentPnr } from '@/features/trains/use-recent-pnrs';
+import { useTimetable } from '@/features/trains/use-timetable';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, RowList } from '@/shared/ui';
 

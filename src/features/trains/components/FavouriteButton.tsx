@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Train } from '@/domain/trains';
-import { useFavourite, useToggleFavourite } from '@/features/trains/hooks/use-favourites';
+import { useFavourite, useToggleFavourite } from '@/features/trains/use-favourites';
 import { IconButton } from '@/shared/ui';
 
 export function FavouriteButton({ train }: { train: Train }): ReactElement {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { FavouriteTrain } from '@/domain/trains';
-import { useFavourites } from '@/features/trains/hooks/use-favourites';
-import { useTimetable } from '@/features/trains/hooks/use-timetable';
 import { formatTrain } from '@/features/trains/train-text';
+import { useFavourites } from '@/features/trains/use-favourites';
+import { useTimetable } from '@/features/trains/use-timetable';
 import { useAppNavigation } from '@/shared/navigation';
 import { PAGE_MARGIN } from '@/shared/theme';
 import { Chip } from '@/shared/ui';

@@ -7,7 +7,7 @@ import { createDirectTrainsQuery } from '@/api/trains';
 import { addDays, clampDate } from '@/domain/time';
 import { type JourneySearch, type JourneySearchDraft, RAIL_TIME_ZONE } from '@/domain/trains';
 import { useCachedQuery } from '@/features/feeds';
-import { useRecentSearches } from '@/features/trains/hooks/use-recent-searches';
+import { useRecentSearches } from '@/features/trains/use-recent-searches';
 import { useToday } from '@/platform';
 import { EmptyView } from '@/shared/ui';
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useBackendClient } from '@/api/backend-context';
 import { createBookingQuery } from '@/api/trains';
 import { FailureView, StaleBanner, useAsOfText } from '@/features/feeds';
-import { useRecentPnrs } from '@/features/trains/hooks/use-recent-pnrs';
 import { isNotFoundError } from '@/features/trains/not-found';
+import { useRecentPnrs } from '@/features/trains/use-recent-pnrs';
 import { useIsOnline } from '@/platform';
 import { EmptyView, Text } from '@/shared/ui';
 

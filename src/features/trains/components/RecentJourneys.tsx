@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { clampDate, type IsoDate } from '@/domain/time';
 import type { JourneySearch } from '@/domain/trains';
-import { useRecentSearches } from '@/features/trains/hooks/use-recent-searches';
 import { formatRoute } from '@/features/trains/train-text';
+import { useRecentSearches } from '@/features/trains/use-recent-searches';
 import { useFormatters } from '@/shared/i18n';
 import { EmptyView, Icon, ListRow } from '@/shared/ui';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatPnr, type RecentPnr } from '@/domain/trains';
-import { useRemoveRecentPnr } from '@/features/trains/hooks/use-recent-pnrs';
 import { formatRoute } from '@/features/trains/train-text';
+import { useRemoveRecentPnr } from '@/features/trains/use-recent-pnrs';
 import { useFormatters } from '@/shared/i18n';
 import { IconButton, IconCircle, ListRow, Text } from '@/shared/ui';
 

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { useBackendClient } from '@/api/backend-context';
 import { createStationSearchQuery } from '@/api/trains';
 import { listDistinctStations, POPULAR_STATIONS, type Station } from '@/domain/trains';
-import { useRecentSearches } from '@/features/trains/hooks/use-recent-searches';
-import { useSearchQuery } from '@/features/trains/hooks/use-search-query';
+import { useRecentSearches } from '@/features/trains/use-recent-searches';
+import { useSearchQuery } from '@/features/trains/use-search-query';
 import { EmptyView, FullScreenModal, ListRow, SearchField } from '@/shared/ui';
 
 import { ListSection } from './ListSection';

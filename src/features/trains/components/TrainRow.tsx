@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Train } from '@/domain/trains';
-import { useRecentSearches } from '@/features/trains/hooks/use-recent-searches';
 import { formatTrain } from '@/features/trains/train-text';
+import { useRecentSearches } from '@/features/trains/use-recent-searches';
 import { useAppNavigation } from '@/shared/navigation';
 import { Touchable } from '@/shared/ui';
 

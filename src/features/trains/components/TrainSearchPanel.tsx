@@ -8,9 +8,9 @@ import { useBackendClient } from '@/api/backend-context';
 import { createTrainSearchQuery, type TrainSummary } from '@/api/trains';
 import { MIN_TRAIN_QUERY_LENGTH } from '@/domain/trains';
 import { useCachedQuery } from '@/features/feeds';
-import { useRecentSearches } from '@/features/trains/hooks/use-recent-searches';
-import { useSearchQuery } from '@/features/trains/hooks/use-search-query';
 import { formatRoute } from '@/features/trains/train-text';
+import { useRecentSearches } from '@/features/trains/use-recent-searches';
+import { useSearchQuery } from '@/features/trains/use-search-query';
 import { EmptyView, SearchField, Text } from '@/shared/ui';
 
 import { ListSection } from './ListSection';

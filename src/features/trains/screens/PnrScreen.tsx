@@ -10,7 +10,7 @@ import { formatPnr } from '@/domain/trains';
 import { PnrForm } from '@/features/trains/components/PnrForm';
 import { PnrResult } from '@/features/trains/components/PnrResult';
 import { RecentPnrList } from '@/features/trains/components/RecentPnrList';
-import { useRecentPnrs } from '@/features/trains/hooks/use-recent-pnrs';
+import { useRecentPnrs } from '@/features/trains/use-recent-pnrs';
 import { BackHeader, EmptyView, Screen, ScrollBody } from '@/shared/ui';
 
 export function PnrScreen(): ReactElement {

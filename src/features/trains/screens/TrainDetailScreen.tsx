@@ -6,9 +6,9 @@ import { FailureView, StaleBanner } from '@/features/feeds';
 import { FavouriteButton } from '@/features/trains/components/FavouriteButton';
 import { TimetableSkeleton } from '@/features/trains/components/Skeletons';
 import { TimetableList } from '@/features/trains/components/TimetableList';
-import { useFavourite } from '@/features/trains/hooks/use-favourites';
-import { useTimetable } from '@/features/trains/hooks/use-timetable';
 import { isNotFoundError } from '@/features/trains/not-found';
+import { useFavourite } from '@/features/trains/use-favourites';
+import { useTimetable } from '@/features/trains/use-timetable';
 import type { ScreenProps } from '@/shared/navigation';
 import { BackHeader, EmptyView, Screen, ScrollBody } from '@/shared/ui';
 

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@/api/cricket';
 import { type IsoDate, toLocalDate } from '@/domain/time';
-import { translateStatusText } from '@/features/cricket/match-text';
 import { useAsOfText } from '@/features/feeds';
 import { useDeviceTimeZone, useToday } from '@/platform';
 import { useFormatters } from '@/shared/i18n';
 
+import { translateStatusText } from './match-text';
 import { useIsOutdated } from './use-is-outdated';
 
 /** Returns the start in the device's zone. A match without a start time keeps the provider's date. */
