@@ -120,7 +120,7 @@ describe('a permission that was revoked after a fix', () => {
     await returnToForeground();
     await findControl('Use a saved city');
     location.values.status = 'granted';
-    await pressControl('Use my location');
+    await pressControl('Allow');
     expect(await findControl('Chennai, Current location')).toBeOnTheScreen();
   });
 

@@ -19,7 +19,7 @@ export function LocationBanner(): ReactElement {
   const lastPlaceName = useActivePlaceName();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const cityAction = { label: t('places.location.useSavedCity'), onPress: () => setIsPickerOpen(true) };
-  const requestAction = { label: t('places.location.use'), onPress: requestLocation };
+  const requestAction = { label: t('places.location.allow'), onPress: requestLocation };
   // A one-time grant expires as `denied`. Without a last place, `PlacePrompt` already offers the request.
   const offersRequest = failure === 'denied' && lastPlaceName !== null;
 
@@ -32,7 +32,7 @@ export function LocationBanner(): ReactElement {
         <LocationFailureBanner
           failure={failure}
           note={lastPlaceName ? t('places.location.lastKnown', { place: lastPlaceName }) : undefined}
-          alternatives={offersRequest ? [requestAction, cityAction] : [cityAction]}
+          alternatives={offersRequest ? [cityAction, requestAction] : [cityAction]}
           onRetry={requestLocation}
         />
       )}
