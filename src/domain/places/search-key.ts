@@ -1,4 +1,4 @@
-// The city generator builds its indexes with these functions: run `npm run generate:cities` after changing them.
+// The city generator builds its indexes with these functions: run `npm run generate:data` after changing them.
 import { normalizeSearchText } from '@/domain/text';
 
 /** Letters without a Unicode decomposition, and the Malayalam chillus, which keyboards encode in two ways. */
