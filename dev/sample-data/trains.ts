@@ -1,4 +1,4 @@
-import { addDays, toIsoString, toLocalDate } from '@/domain/time';
+import { addDays, HOUR_MS, toIsoString, toLocalDate } from '@/domain/time';
 import { RAIL_TIME_ZONE, type Train } from '@/domain/trains';
 
 import type { Seed } from './seed';
@@ -7,18 +7,17 @@ const SHATABDI = { number: '12007', name: 'Mysuru Shatabdi' };
 const PANDIAN = { number: '12637', name: 'Pandian Express' };
 const RAJDHANI = { number: '12951', name: 'New Delhi Tejas Rajdhani' };
 
+/** `trains` is newest first. */
 export function seedFavouriteTrains(trains: Train[]): Seed {
   return (stores, now) =>
-    stores.trains.favouriteTrains
-      .getState()
-      .updateValue(() =>
-        trains.map(({ number, name }) => ({
-          trainNumber: number,
-          name,
-          addedAt: toIsoString(now),
-          savedTimetable: null,
-        })),
-      );
+    stores.trains.favouriteTrains.getState().updateValue(() =>
+      trains.map(({ number, name }, index) => ({
+        trainNumber: number,
+        name,
+        addedAt: toIsoString(now - (index + 1) * HOUR_MS),
+        savedTimetable: null,
+      })),
+    );
 }
 
 export const seedSampleTrains: Seed = async (stores, now) => {

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { toLocalDate } from '@/domain/time';
 import {
   type FavouriteTrain,
@@ -10,10 +8,13 @@ import {
   type RecentSearches,
   recentSearchesSchema,
   removeExpiredPnrs,
+  sortFavourites,
+  sortRecentPnrs,
 } from '@/domain/trains';
 import type { Services } from '@/platform';
 
 import { type DocumentStore, loadDocumentStore } from './persistence';
+import { loadSortedListStore } from './sorted-list-store';
 
 /** Every list is newest first. */
 export type TrainStores = {
@@ -26,11 +27,12 @@ type TrainServices = Pick<Services, 'storage' | 'clock'>;
 
 /** Deletes the expired PNRs from the phone. After a failed write, the next launch deletes them. */
 async function loadRecentPnrsStore({ storage, clock }: TrainServices): Promise<DocumentStore<RecentPnr[]>> {
-  const store = await loadDocumentStore(storage, {
-    key: 'recent-pnrs',
+  const store = await loadSortedListStore(storage, {
+    name: 'recent-pnrs',
     version: 1,
-    schema: z.array(recentPnrSchema),
-    defaultValue: [],
+    schema: recentPnrSchema,
+    getId: (recentPnr) => recentPnr.pnr,
+    sortRecords: sortRecentPnrs,
   });
   const { value: storedPnrs, updateValue } = store.getState();
   const currentPnrs = removeExpiredPnrs(storedPnrs, toLocalDate(clock.getNow(), RAIL_TIME_ZONE));
@@ -40,11 +42,12 @@ async function loadRecentPnrsStore({ storage, clock }: TrainServices): Promise<D
 
 export async function loadTrainStores(services: TrainServices): Promise<TrainStores> {
   const [favouriteTrains, recentTrainSearches, recentPnrs] = await Promise.all([
-    loadDocumentStore(services.storage, {
-      key: 'favourite-trains',
+    loadSortedListStore(services.storage, {
+      name: 'favourite-trains',
       version: 1,
-      schema: z.array(favouriteTrainSchema),
-      defaultValue: [],
+      schema: favouriteTrainSchema,
+      getId: (favourite) => favourite.trainNumber,
+      sortRecords: sortFavourites,
     }),
     loadDocumentStore(services.storage, {
       key: 'recent-train-searches',

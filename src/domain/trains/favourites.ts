@@ -14,6 +14,11 @@ export const favouriteTrainSchema = z.object({
 
 export type FavouriteTrain = z.infer<typeof favouriteTrainSchema>;
 
+/** Newest first. */
+export function sortFavourites(favourites: FavouriteTrain[]): FavouriteTrain[] {
+  return [...favourites].sort((first, second) => Date.parse(second.addedAt) - Date.parse(first.addedAt));
+}
+
 export function findFavourite(favourites: FavouriteTrain[], trainNumber: string): FavouriteTrain | undefined {
   return favourites.find((favourite) => favourite.trainNumber === trainNumber);
 }
@@ -22,12 +27,10 @@ export function removeFavourite(favourites: FavouriteTrain[], trainNumber: strin
   return favourites.filter((favourite) => favourite.trainNumber !== trainNumber);
 }
 
-/** Inserts `favourite`, newest first, unless `favourites` has that train or MAX_FAVOURITE_COUNT trains. */
+/** Inserts `favourite` in order, unless `favourites` has that train or MAX_FAVOURITE_COUNT trains. */
 export function addFavourite(favourites: FavouriteTrain[], favourite: FavouriteTrain): FavouriteTrain[] {
   if (favourites.length >= MAX_FAVOURITE_COUNT || findFavourite(favourites, favourite.trainNumber)) return favourites;
-  const newerFavourites = favourites.filter(({ addedAt }) => addedAt > favourite.addedAt);
-  const olderFavourites = favourites.filter(({ addedAt }) => addedAt <= favourite.addedAt);
-  return [...newerFavourites, favourite, ...olderFavourites];
+  return sortFavourites([favourite, ...favourites]);
 }
 
 export function setSavedTimetable(favourites: FavouriteTrain[], savedTimetable: FetchedTimetable): FavouriteTrain[] {

@@ -22,13 +22,18 @@ export const recentPnrSchema = z.object({
 
 export type RecentPnr = z.infer<typeof recentPnrSchema>;
 
+/** Last checked first. */
+export function sortRecentPnrs(recentPnrs: RecentPnr[]): RecentPnr[] {
+  return [...recentPnrs].sort((first, second) => Date.parse(second.fetchedAt) - Date.parse(first.fetchedAt));
+}
+
 export function removeRecentPnr(recentPnrs: RecentPnr[], pnr: string): RecentPnr[] {
   return recentPnrs.filter((recentPnr) => recentPnr.pnr !== pnr);
 }
 
-/** Puts `recentPnr` first, replacing an earlier result for the same PNR. */
+/** Inserts `recentPnr` in order, replacing an earlier result for the same PNR. */
 export function addRecentPnr(recentPnrs: RecentPnr[], recentPnr: RecentPnr): RecentPnr[] {
-  return [recentPnr, ...removeRecentPnr(recentPnrs, recentPnr.pnr)].slice(0, MAX_RECENT_PNR_COUNT);
+  return sortRecentPnrs([recentPnr, ...removeRecentPnr(recentPnrs, recentPnr.pnr)]).slice(0, MAX_RECENT_PNR_COUNT);
 }
 
 function getLastValidDate({ booking, arrivalDate }: RecentPnr): IsoDate {

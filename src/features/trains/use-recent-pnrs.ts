@@ -12,7 +12,7 @@ export function useRecentPnrs(): RecentPnr[] {
   return removeExpiredPnrs(storedPnrs, useToday(RAIL_TIME_ZONE));
 }
 
-/** Keeps the result on screen first among the recent PNRs, where it is also the offline copy. */
+/** Keeps the result on screen among the recent PNRs, where it is also the offline copy. */
 export function useSaveRecentPnr({ pnr, booking, fetchedAt, arrivalDate }: RecentPnr): void {
   const { updateValue } = useStores().trains.recentPnrs.getState();
 

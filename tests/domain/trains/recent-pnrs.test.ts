@@ -8,6 +8,12 @@ test('replaces the earlier result of a PNR and puts it first', () => {
   expect(addRecentPnr([otherPnr, buildRecentPnr()], updatedPnr)).toEqual([updatedPnr, otherPnr]);
 });
 
+test('restores a PNR behind newer ones', () => {
+  const newerPnr = buildRecentPnr({ pnr: '2222222222', fetchedAt: '2027-01-15T00:00:00.000Z' });
+
+  expect(addRecentPnr([newerPnr], buildRecentPnr())).toEqual([newerPnr, buildRecentPnr()]);
+});
+
 test.each([
   ['2027-01-22', '2027-01-23', 1],
   ['2027-01-22', '2027-01-24', 0],

@@ -8,7 +8,7 @@ import { renderTrainsTab, restartOnTrainsTab, searchTrains } from '@tests/suppor
 const CHIP_NAME = 'Favourite: 12637 Pandian Express';
 
 function waitForOfflineCopy({ storage }) {
-  return waitFor(() => expect(storage.entries.get('favourite-trains')).toContain('Dindigul Jn'));
+  return waitFor(() => expect(storage.entries.get('favourite-trains/12637')).toContain('Dindigul Jn'));
 }
 
 function evictResponseCache({ storage }) {
@@ -41,6 +41,12 @@ test('downloads the timetable of a train that was starred offline on reconnectio
   await app.setOnline(true);
 
   await waitForOfflineCopy(app);
+});
+
+test('omits the origin from a long name in its chip', async () => {
+  await renderTrainsTab({ seeds: [seedFavouriteTrains([{ number: '06001', name: 'Tambaram - Nagercoil Special' }])] });
+
+  expect(await findControl('Favourite: 06001 Nagercoil Special')).toHaveTextContent('06001 Nagercoil Special');
 });
 
 test('refuses a twenty-first favourite with a message', async () => {

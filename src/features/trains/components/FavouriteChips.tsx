@@ -11,14 +11,14 @@ import { useAppNavigation } from '@/shared/navigation';
 import { PAGE_MARGIN } from '@/shared/theme';
 import { Chip } from '@/shared/ui';
 
-function FavouriteChip({
-  favourite: { trainNumber, name, savedTimetable },
-}: {
-  favourite: FavouriteTrain;
-}): ReactElement {
+/** The origin in a name such as "Mumbai Central - New Delhi Tejas Rajdhani Express", which is wider than the screen. */
+const ORIGIN_PREFIX = /^.+? - /;
+
+function FavouriteChip({ favourite }: { favourite: FavouriteTrain }): ReactElement {
+  const { trainNumber, name, savedTimetable } = favourite;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const label = formatTrain({ number: trainNumber, name });
+  const label = formatTrain({ number: trainNumber, name: name.replace(ORIGIN_PREFIX, '') });
   // Downloads the offline copy of a train that was starred in a list.
   useTimetable(trainNumber, { enabled: savedTimetable === null });
 
