@@ -64,6 +64,15 @@ test('updates the results when the date changes', async () => {
   await waitFor(() => expect(requests.map((request) => request.date)).toEqual(['2027-01-14', '2027-01-15']));
 });
 
+test('moves the results to the new date with the form at midnight', async () => {
+  const { app, requests } = await renderFilledForm();
+  await findTrains();
+
+  await app.setNow('2027-01-15T00:00+05:30');
+
+  await waitFor(() => expect(requests.map((request) => request.date)).toEqual(['2027-01-14', '2027-01-15']));
+});
+
 test("starts from India's date on a device that is a day behind", async () => {
   await renderTrainsTab({ device: { timeZone: 'America/Los_Angeles' } });
 

@@ -40,6 +40,18 @@ test('says when no train matches', async () => {
   expect(await screen.findByText('No trains found')).toBeOnTheScreen();
 });
 
+test('does not repeat an empty result while the next search loads', async () => {
+  await renderTrainsTab();
+  serveRailData('/trains/search', { trains: [] });
+  await searchTrains('99999');
+  await screen.findByText('No trains found');
+  suspendRailRequests('/trains/search');
+
+  await searchTrains('12637');
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+});
+
 test('loads the results on Retry after a refusal', async () => {
   await renderTrainsTab();
   serveRailError('/trains/search', 'unavailable');

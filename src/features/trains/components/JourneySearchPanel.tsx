@@ -21,27 +21,27 @@ export function JourneySearchPanel(): ReactElement {
   const { t } = useTranslation();
   const today = useToday(RAIL_TIME_ZONE);
   const { journeys, saveJourney } = useRecentSearches();
-  const [draft, setDraft] = useState<JourneySearchDraft>(journeys[0] ?? { from: null, to: null, date: today });
-  const [search, setSearch] = useState<JourneySearch | null>(null);
-  const parameters = search && { from: search.from.code, to: search.to.code, date: search.date };
+  const [input, setInput] = useState<JourneySearchDraft>(journeys[0] ?? { from: null, to: null, date: today });
+  const [searchedRoute, setSearchedRoute] = useState<Omit<JourneySearch, 'date'> | null>(null);
+  const draft = { ...input, date: clampDate(input.date, today) };
+  const parameters = searchedRoute && { from: searchedRoute.from.code, to: searchedRoute.to.code, date: draft.date };
   const query = useCachedQuery(createDirectTrainsQuery(useBackendClient(), parameters));
 
   /** A new date updates the results on screen. A new station clears them. */
   function changeDraft(nextDraft: JourneySearchDraft): void {
-    setDraft(nextDraft);
-    const hasSameStations = nextDraft.from === draft.from && nextDraft.to === draft.to;
-    setSearch(search && hasSameStations ? { ...search, date: nextDraft.date } : null);
+    setInput(nextDraft);
+    if (nextDraft.from !== draft.from || nextDraft.to !== draft.to) setSearchedRoute(null);
   }
 
-  function submitSearch(nextSearch: JourneySearch): void {
-    setDraft(nextSearch);
-    setSearch(nextSearch);
-    saveJourney(nextSearch);
+  function submitSearch(search: JourneySearch): void {
+    setInput(search);
+    setSearchedRoute(search);
+    saveJourney(search);
   }
 
   function renderEmptyView(): ReactElement {
-    if (search === null) return <RecentJourneys today={today} onSelect={submitSearch} />;
-    const nextDaySearch = { ...search, date: clampDate(addDays(search.date, 1)) };
+    if (searchedRoute === null) return <RecentJourneys today={today} onSelect={submitSearch} />;
+    const nextDaySearch = { ...searchedRoute, date: clampDate(addDays(draft.date, 1)) };
     return (
       <EmptyView
         icon={RouteIcon}
@@ -64,12 +64,7 @@ export function JourneySearchPanel(): ReactElement {
       renderItem={(train) => <DirectTrainRow train={train} search={draft} />}
       header={
         <>
-          <JourneyForm
-            draft={{ ...draft, date: clampDate(draft.date, today) }}
-            today={today}
-            onChange={changeDraft}
-            onSubmit={submitSearch}
-          />
+          <JourneyForm draft={draft} today={today} onChange={changeDraft} onSubmit={submitSearch} />
           {query.data && <TimeZoneNote />}
         </>
       }

@@ -23,7 +23,7 @@ type Props<Item> = {
 /** The results of a search, with its loading, offline and failed states. */
 export function ResultList<Item>({ query, items, getKey, renderItem, header, emptyView }: Props<Item>): ReactElement {
   function renderFallback(): ReactElement {
-    if (query.isLoading) return <ListSkeleton />;
+    if (query.isLoading || query.isPlaceholderData) return <ListSkeleton />;
     if (query.isLoadingError && !isNotFoundError(query.error)) return <FailureView query={query} />;
     return emptyView;
   }
@@ -32,7 +32,9 @@ export function ResultList<Item>({ query, items, getKey, renderItem, header, emp
     <FlatList
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) => (
+        <View style={query.isPlaceholderData && styles.previousResult}>{renderItem(item)}</View>
+      )}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -50,5 +52,6 @@ export function ResultList<Item>({ query, items, getKey, renderItem, header, emp
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingVertical: CARD_GAP },
+  previousResult: { opacity: 0.5 },
   header: { marginBottom: 4, gap: CARD_GAP },
 });
