@@ -73,6 +73,14 @@ test('refreshes the status when Check is pressed again', async () => {
   expect(await screen.findByText('Prepared')).toBeOnTheScreen();
 });
 
+test("opens the train's timetable", async () => {
+  await renderBooking();
+
+  await pressControl('View timetable');
+
+  expect(await findControl('Dindigul Jn', 'group')).toBeOnTheScreen();
+});
+
 test.each([
   ['not_found', "This PNR has expired or doesn't exist"],
   ['unavailable', 'Service unavailable, try later'],

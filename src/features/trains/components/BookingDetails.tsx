@@ -47,6 +47,11 @@ export function BookingDetails({ pnr, booking, fetchedAt }: Props): ReactElement
         isBusy={result === null && timetableQuery.isFetching}
         onPress={openEventEditor}
       />
+      <Button
+        variant="text"
+        label={t('trains.pnr.viewTimetable')}
+        onPress={() => navigation.navigate('TrainDetail', { trainNumber: booking.trainNumber })}
+      />
     </>
   );
 }
