@@ -11,3 +11,8 @@ export function getPreviewInstant(now: Instant, stepIndex: number, timeZone: str
   const minutesIntoStep = parseTime(toLocalTime(now, timeZone)).minute % STEP_MINUTES;
   return now + (stepIndex * STEP_MINUTES - minutesIntoStep) * MINUTE_MS;
 }
+
+/** The inverse of `getPreviewInstant`. */
+export function getPreviewStepIndex(now: Instant, instant: Instant): number {
+  return Math.ceil((instant - now) / (STEP_MINUTES * MINUTE_MS));
+}

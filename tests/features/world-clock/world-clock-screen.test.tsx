@@ -30,6 +30,23 @@ test('the slider previews a later hour in every city', async () => {
   expect(screen.getByLabelText(/^Edison, 9:30\sAM, Day/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['stays fixed as the clock advances', '2027-01-14T10:00+05:30', 'Today, 8:00 PM'],
+  ['returns to the current time once it has passed', '2027-01-14T20:05+05:30', 'Today, 8:05 PM'],
+])('a previewed time %s', async (_description, now, expectedText) => {
+  const app = await openWorldClock();
+  await fireEvent(screen.getByLabelText(/^Your time/), 'valueChange', 21);
+  await app.setNow(now);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Now ends the preview', async () => {
+  await openWorldClock();
+  await fireEvent(screen.getByLabelText(/^Your time/), 'valueChange', 21);
+  await pressControl('Now');
+  expect(screen.getByLabelText(/^Dubai, 8:11\sAM/)).toBeOnTheScreen();
+});
+
 test('a changed order survives a restart', async () => {
   const app = await openWorldClock();
   await pressControl('Edit');

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { Instant } from '@/domain/time';
 import { type ClockCity, computeCityTime } from '@/domain/world-clock';
 import { usePlaceName } from '@/features/places';
+import type { TimePreview } from '@/features/world-clock/use-time-preview';
 import { useDeviceTimeZone } from '@/platform';
 import { useFormatters } from '@/shared/i18n';
 import { createThemedStyles, PAGE_MARGIN } from '@/shared/theme';
@@ -15,14 +15,14 @@ import { IconCircle, Text, Touchable } from '@/shared/ui';
 
 import { ClockTime } from './ClockTime';
 
-type Props = { city: ClockCity; instant: Instant; onDelete: () => void };
+type Props = { city: ClockCity; preview: TimePreview; onDelete: () => void };
 
-export function ClockRow({ city, instant, onDelete }: Props): ReactElement {
+export function ClockRow({ city, preview, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime, formatDate, formatDuration } = useFormatters();
   const styles = useStyles();
   const name = usePlaceName(city);
-  const { date, time, offsetFromDeviceMs, isDaytime } = computeCityTime(city, instant, useDeviceTimeZone());
+  const { date, time, offsetFromDeviceMs, isDaytime } = computeCityTime(city, preview.instant, useDeviceTimeZone());
 
   function formatOffset(): string {
     if (offsetFromDeviceMs === 0) return t('worldClock.sameTime');
@@ -31,6 +31,7 @@ export function ClockRow({ city, instant, onDelete }: Props): ReactElement {
   }
 
   const details = `${formatDate(date, 'weekday')} · ${formatOffset()}`;
+  const daylightText = t(isDaytime ? 'worldClock.day' : 'worldClock.night');
 
   // A screen reader uses the row's Delete action instead of this button, which lies behind the row.
   const deleteButton = (
@@ -52,9 +53,7 @@ export function ClockRow({ city, instant, onDelete }: Props): ReactElement {
       <View
         accessible
         role="listitem"
-        aria-label={[name, formatClockTime(time), t(isDaytime ? 'worldClock.day' : 'worldClock.night'), details].join(
-          ', ',
-        )}
+        aria-label={[name, formatClockTime(time), daylightText, details].join(', ')}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={onDelete}
         style={styles.row}
@@ -66,7 +65,7 @@ export function ClockRow({ city, instant, onDelete }: Props): ReactElement {
             {details}
           </Text>
         </View>
-        <ClockTime time={time} />
+        <ClockTime time={time} color={preview.isPreviewing ? 'accent' : 'text'} />
       </View>
     </Swipeable>
   );

@@ -3,23 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Instant, toLocalDate } from '@/domain/time';
+import { toLocalDate } from '@/domain/time';
 import { PREVIEW_STEP_COUNT } from '@/domain/world-clock';
+import type { TimePreview } from '@/features/world-clock/use-time-preview';
 import { useDeviceTimeZone, useToday } from '@/platform';
 import { useFormatters } from '@/shared/i18n';
 import { CARD_GAP, MIN_TOUCH_SIZE, PAGE_MARGIN, useColors } from '@/shared/theme';
 import { Card, Chip, CompactView, Text } from '@/shared/ui';
 
-type Props = { instant: Instant; stepIndex: number; onStepIndexChange: (stepIndex: number) => void };
-
-export function PreviewSlider({ instant, stepIndex, onStepIndexChange }: Props): ReactElement {
+export function PreviewSlider({ instant, isPreviewing, stepIndex, selectStep }: TimePreview): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate, formatTime } = useFormatters();
   const colors = useColors();
   const timeZone = useDeviceTimeZone();
   const today = useToday();
   const deviceTime = `${formatRelativeDate(toLocalDate(instant, timeZone), today)}, ${formatTime(instant, timeZone)}`;
-  const isPreviewing = stepIndex > 0;
 
   return (
     <Card style={styles.card}>
@@ -32,7 +30,7 @@ export function PreviewSlider({ instant, stepIndex, onStepIndexChange }: Props):
             {deviceTime}
           </Text>
         </View>
-        {isPreviewing && <Chip label={t('worldClock.now')} tone="raised" onPress={() => onStepIndexChange(0)} />}
+        {isPreviewing && <Chip label={t('worldClock.now')} tone="raised" onPress={() => selectStep(0)} />}
       </CompactView>
       <Slider
         aria-label={`${t('worldClock.yourTime')}, ${deviceTime}`}
@@ -40,7 +38,7 @@ export function PreviewSlider({ instant, stepIndex, onStepIndexChange }: Props):
         maximumValue={PREVIEW_STEP_COUNT}
         step={1}
         tapToSeek
-        onValueChange={onStepIndexChange}
+        onValueChange={selectStep}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.borderStrong}
         thumbTintColor={colors.accent}

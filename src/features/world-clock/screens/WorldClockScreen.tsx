@@ -5,13 +5,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { type ClockCity, getPreviewInstant } from '@/domain/world-clock';
+import type { ClockCity } from '@/domain/world-clock';
 import { CityPicker } from '@/features/places';
 import { ClockRow } from '@/features/world-clock/components/ClockRow';
 import { EditableClockRow } from '@/features/world-clock/components/EditableClockRow';
 import { PreviewSlider } from '@/features/world-clock/components/PreviewSlider';
 import { useClockCities } from '@/features/world-clock/use-clock-cities';
-import { useDeviceTimeZone, useNow } from '@/platform';
+import { useTimePreview } from '@/features/world-clock/use-time-preview';
 import { BackHeader, Button, Divider, EmptyView, IconButton, Screen } from '@/shared/ui';
 
 export function WorldClockScreen(): ReactElement {
@@ -19,8 +19,7 @@ export function WorldClockScreen(): ReactElement {
   const { cities, addCity, moveCity, removeCity } = useClockCities();
   const [isEditing, setIsEditing] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [stepIndex, setStepIndex] = useState(0);
-  const instant = getPreviewInstant(useNow(), stepIndex, useDeviceTimeZone());
+  const preview = useTimePreview();
   const hasCities = cities.length > 0;
 
   function openPicker(): void {
@@ -30,7 +29,7 @@ export function WorldClockScreen(): ReactElement {
 
   function renderRow(city: ClockCity, index: number): ReactElement {
     const onDelete = (): void => void removeCity(city);
-    if (!isEditing) return <ClockRow city={city} instant={instant} onDelete={onDelete} />;
+    if (!isEditing) return <ClockRow city={city} preview={preview} onDelete={onDelete} />;
     return (
       <EditableClockRow
         city={city}
@@ -83,9 +82,7 @@ export function WorldClockScreen(): ReactElement {
           />
         }
       />
-      {hasCities && !isEditing && (
-        <PreviewSlider instant={instant} stepIndex={stepIndex} onStepIndexChange={setStepIndex} />
-      )}
+      {hasCities && !isEditing && <PreviewSlider {...preview} />}
       {isPickerOpen && (
         <CityPicker title={t('worldClock.addCity')} onSelect={addCity} onClose={() => setIsPickerOpen(false)} />
       )}
