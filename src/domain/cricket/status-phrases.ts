@@ -10,6 +10,7 @@ const PHRASE_PATTERNS = [
   ['bat', /^(?<team>.+) opt to bat$/i],
   ['bowl', /^(?<team>.+) opt to bowl$/i],
   ['day', /^Day (?<count>\d)$/i],
+  ['session', /^(?<count>\d)(?:st|nd|rd) Session$/i],
   ['stumps', /^Stumps$/i],
   ['lunch', /^Lunch(?: Break)?$/i],
   ['tea', /^Tea(?: Break)?$/i],
@@ -17,6 +18,7 @@ const PHRASE_PATTERNS = [
   ['drawn', /^Match drawn$/i],
   ['tied', /^Match tied$/i],
   ['noResult', /^No result$/i],
+  ['noResultDueToRain', /^No result due to rain$/i],
 ] as const;
 
 const PHRASE_SEPARATOR = /: | - |[()]/;
@@ -26,7 +28,7 @@ export type StatusPhrase = {
   kind: (typeof PHRASE_PATTERNS)[number][0] | null;
   text: string;
   team?: string;
-  /** Runs, wickets or the day's number, according to `kind`. */
+  /** Runs, wickets, or the number of the day or session, according to `kind`. */
   count?: number;
   ballCount?: number;
 };

@@ -15,5 +15,7 @@ export function useMatch(matchId: string): { query: UseQueryResult<MatchResponse
   if (list === undefined || listedMatch === undefined) return { query, result: query.data };
 
   const isListNewer = query.data === undefined || Date.parse(list.fetchedAt) > Date.parse(query.data.fetchedAt);
-  return { query, result: isListNewer ? { match: listedMatch, fetchedAt: list.fetchedAt } : query.data };
+  // Only the details have the toss, which does not change.
+  const match = { ...listedMatch, toss: query.data?.match.toss ?? null };
+  return { query, result: isListNewer ? { match, fetchedAt: list.fetchedAt } : query.data };
 }

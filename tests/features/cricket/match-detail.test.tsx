@@ -56,7 +56,7 @@ test('opens a match offline from the listed score', async () => {
   expect(await screen.findByLabelText(/^India, 214\/4/)).toBeVisible();
 });
 
-test('prefers a newer listed score to cached details', async () => {
+async function reopenMatchAfterListUpdate() {
   const app = await renderMatchList();
   await pressControl('Australia 287/8');
   await screen.findByText('Toss');
@@ -64,10 +64,19 @@ test('prefers a newer listed score to cached details', async () => {
   await pressControl('Back');
   await screen.findByText('Match tied');
   await app.setOnline(false);
-
   await pressControl('Australia 287/8');
+}
+
+test('prefers a newer listed score to cached details', async () => {
+  await reopenMatchAfterListUpdate();
 
   expect(await screen.findByTestId('match-detail')).toHaveTextContent(/Match tied/);
+});
+
+test('keeps the cached toss beside a newer listed score', async () => {
+  await reopenMatchAfterListUpdate();
+
+  expect(await screen.findByText('Toss')).toBeVisible();
 });
 
 test('says that a match is no longer listed', async () => {
