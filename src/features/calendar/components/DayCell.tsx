@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,7 @@ type Props = {
   tithiIndex: number | undefined;
   place: GeoLocation | null;
   entries: readonly CalendarEntry[];
-  onPress: () => void;
+  onPress: (date: IsoDate) => void;
 };
 
 function getNumberColor({ date, isInMonth, entries }: Props): ColorToken {
@@ -27,7 +27,7 @@ function getNumberColor({ date, isInMonth, entries }: Props): ColorToken {
   return getWeekday(date) === 0 || entries.some((entry) => entry.kind === 'holiday') ? 'danger' : 'text';
 }
 
-export function DayCell(props: Props): ReactElement {
+export const DayCell = memo(function DayCell(props: Props): ReactElement {
   const { date, isInMonth, isToday, tithiIndex, place, entries, onPress } = props;
   const { t } = useTranslation();
   const { formatDate, getFullTithiName } = useFormatters();
@@ -45,7 +45,7 @@ export function DayCell(props: Props): ReactElement {
     <Touchable
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       testID={`day-cell-${date}`}
-      onPress={onPress}
+      onPress={() => onPress(date)}
       style={styles.cell}
     >
       <DayNumber date={date} color={getNumberColor(props)} isHighlighted={isToday} />
@@ -57,7 +57,7 @@ export function DayCell(props: Props): ReactElement {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { paddingTop: 4, paddingBottom: 3, alignItems: 'center' },

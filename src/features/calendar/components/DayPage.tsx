@@ -8,15 +8,16 @@ import { ScrollBody } from '@/shared/ui';
 import { EntryCard } from './EntryCard';
 
 export const DayPage = memo(function DayPage({ date }: { date: IsoDate }): ReactElement {
-  const entries = useCalendarEntries(date, 1).get(date) ?? [];
-
   return (
     <ScrollBody>
       <DayHeading date={date} />
-      {entries.map((entry) => (
-        <EntryCard key={`${entry.kind}/${entry.id}`} entry={entry} />
-      ))}
+      <EntryCards date={date} />
       <DayAlmanac date={date} />
     </ScrollBody>
   );
 });
+
+function EntryCards({ date }: { date: IsoDate }): ReactElement[] {
+  const entries = useCalendarEntries(date, 1).get(date) ?? [];
+  return entries.map((entry) => <EntryCard key={`${entry.kind}/${entry.id}`} entry={entry} />);
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, use, useMemo } from 'react';
+import { memo, type ReactElement, use, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -12,10 +12,13 @@ import { SyncBanner } from '@/features/sync';
 import { useToday } from '@/platform';
 import { useAppNavigation } from '@/shared/navigation';
 import { CARD_GAP, PAGE_MARGIN } from '@/shared/theme';
-import { Divider, MonthGrid, Text, WeekStartContext } from '@/shared/ui';
+import { type CalendarEntry, Divider, MonthGrid, Text, WeekStartContext } from '@/shared/ui';
 
 import { AgendaDay } from './AgendaDay';
 import { DayCell } from './DayCell';
+
+/** One shared array, so that a cell without entries does not render again when those of other dates arrive. */
+const NO_ENTRIES: readonly CalendarEntry[] = [];
 
 /** The grid of `month`, today's summary and the month's list. */
 export const MonthPage = memo(function MonthPage({ month }: { month: IsoDate }): ReactElement {
@@ -31,7 +34,7 @@ export const MonthPage = memo(function MonthPage({ month }: { month: IsoDate }):
   const entriesByDate = useCalendarEntries(gridStart, GRID_DAY_COUNT);
   const agendaDates = [...entriesByDate.keys()].filter((date) => isSameMonth(date, month)).sort();
 
-  const openDay = (date: IsoDate): void => navigation.navigate('Day', { date });
+  const openDay = useCallback((date: IsoDate) => navigation.navigate('Day', { date }), [navigation]);
 
   function renderCell(date: IsoDate, cellIndex: number): ReactElement | null {
     if (!isSupportedDate(date)) return null;
@@ -42,8 +45,8 @@ export const MonthPage = memo(function MonthPage({ month }: { month: IsoDate }):
         isToday={date === today}
         tithiIndex={tithiIndices[cellIndex]}
         place={place}
-        entries={entriesByDate.get(date) ?? []}
-        onPress={() => openDay(date)}
+        entries={entriesByDate.get(date) ?? NO_ENTRIES}
+        onPress={openDay}
       />
     );
   }
@@ -56,7 +59,7 @@ export const MonthPage = memo(function MonthPage({ month }: { month: IsoDate }):
         <AgendaDay
           date={date}
           isToday={date === today}
-          entries={entriesByDate.get(date) ?? []}
+          entries={entriesByDate.get(date) ?? NO_ENTRIES}
           onOpenDay={() => openDay(date)}
         />
       )}
