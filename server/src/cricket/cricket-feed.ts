@@ -11,10 +11,11 @@ import { mergeMatchInfo } from './merge-match-info';
 import { fetchCricketData } from './provider/client';
 import { fetchMatchList } from './provider/match-list';
 import { matchRowSchema } from './provider/match-row';
-import { computeLifetimeMs, MIN_LIFETIME_MS } from './quota';
+import { computeDetailBackoffMs, computeLifetimeMs, MIN_LIFETIME_MS } from './quota';
 import { type Match, matchSchema } from './schemas';
 
 const MIN_DETAIL_LIFETIME_MS = 10 * MINUTE_MS;
+const TOSS_LEAD_TIME_MS = 30 * MINUTE_MS;
 
 /** A refresh that fails has still cost hits, so every failure is cached for at least MIN_LIFETIME_MS. */
 function rethrowWithBackoff(error: unknown): never {
@@ -37,16 +38,28 @@ export function getMatchList(context: FeedContext): Promise<CacheEntry<Match[]>>
   });
 }
 
-/** The score comes from the list, so this row is not needed again once it has the toss or the result. */
+/** The score comes from the list, so the details are needed again only for the toss. */
+function computeDetailLifetimeMs({ toss, state, startsAt }: Match): number {
+  if (toss !== null || state === 'finished') return DAY_MS;
+  const timeUntilTossMs = startsAt === null ? 0 : Date.parse(startsAt) - TOSS_LEAD_TIME_MS - Date.now();
+  return Math.min(DAY_MS, Math.max(MIN_DETAIL_LIFETIME_MS, timeUntilTossMs));
+}
+
 function getMatchInfo(context: FeedContext, id: string, signal: AbortSignal): Promise<CacheEntry<Match>> {
+  const { config, cache } = context;
   const request = { path: '/match_info', query: { id }, dataSchema: matchRowSchema };
+  const backoffKey = buildUpstreamUrl(config.CRICKET_API_URL, request.path).href;
   return getCachedEntry(context, {
-    key: buildUpstreamUrl(context.config.CRICKET_API_URL, request.path, request.query).href,
+    key: buildUpstreamUrl(config.CRICKET_API_URL, request.path, request.query).href,
     schema: matchSchema,
     async fetchValue() {
-      const { data: match, info } = await fetchCricketData(context.config, request, signal);
-      if (match.toss !== null || match.state === 'finished') return { value: match, lifetimeMs: DAY_MS };
-      return { value: match, lifetimeMs: Math.max(MIN_DETAIL_LIFETIME_MS, computeLifetimeMs([info], Date.now())) };
+      if (await cache.isBackoffActive(backoffKey)) {
+        throw new UpstreamError('match_info call skipped: the remaining hits are reserved for the match list');
+      }
+      const { data: match, info } = await fetchCricketData(config, request, signal);
+      const backoffMs = computeDetailBackoffMs(info, Date.now());
+      if (backoffMs > 0) await cache.startBackoff(backoffKey, backoffMs);
+      return { value: match, lifetimeMs: computeDetailLifetimeMs(match) };
     },
   });
 }

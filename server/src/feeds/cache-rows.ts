@@ -31,8 +31,11 @@ export async function findCacheRow(database: Database, key: string): Promise<Cac
   return row;
 }
 
-export async function updateCacheRow(database: Database, key: string, state: CacheRowState): Promise<void> {
-  await database.update(feedCache).set(state).where(eq(feedCache.key, key));
+export async function saveCacheRow(database: Database, key: string, state: CacheRowState): Promise<void> {
+  await database
+    .insert(feedCache)
+    .values({ key, ...state })
+    .onConflictDoUpdate({ target: feedCache.key, set: state });
 }
 
 export async function deleteCacheRow(database: Database, key: string): Promise<void> {

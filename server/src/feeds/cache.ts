@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import type { Database } from '@/db/database';
 
-import { buildRowState, claimCacheRow, deleteCacheRow, findCacheRow, updateCacheRow } from './cache-rows';
+import { buildRowState, claimCacheRow, deleteCacheRow, findCacheRow, saveCacheRow } from './cache-rows';
 import { createUpstreamSignal, UpstreamError } from './upstream';
 
 const MAX_MEMORY_ENTRY_COUNT = 2000;
@@ -24,6 +24,9 @@ export type CacheEntry<Value> = { value: Value; fetchedAt: Date; expiresAt: Date
 export type FeedCache = {
   /** Concurrent callers receive the same object, and must not mutate it. */
   getEntry: <Value>(resource: FeedResource<Value>) => Promise<CacheEntry<Value>>;
+  /** Starts a backoff that several resources and all instances share. `key` must not be the key of a resource. */
+  startBackoff: (key: string, durationMs: number) => Promise<void>;
+  isBackoffActive: (key: string) => Promise<boolean>;
 };
 
 async function refreshEntry<Value>(
@@ -34,11 +37,11 @@ async function refreshEntry<Value>(
   try {
     const { value, lifetimeMs } = await fetchValue(signal);
     const state = buildRowState('ready', lifetimeMs, value);
-    await updateCacheRow(database, key, state);
+    await saveCacheRow(database, key, state);
     return { value, fetchedAt: state.fetchedAt, expiresAt: state.expiresAt };
   } catch (error) {
     const backoffMs = error instanceof UpstreamError ? error.backoffMs : 0;
-    await updateCacheRow(database, key, buildRowState('failed', backoffMs));
+    await saveCacheRow(database, key, buildRowState('failed', backoffMs));
     throw error;
   }
 }
@@ -80,5 +83,10 @@ export function createFeedCache(database: Database): FeedCache {
   return {
     getEntry: <Value>(resource: FeedResource<Value>) =>
       memoryCache.forceFetch(resource.key, { context: resource }) as Promise<CacheEntry<Value>>,
+    startBackoff: (key, durationMs) => saveCacheRow(database, key, buildRowState('failed', durationMs)),
+    async isBackoffActive(key) {
+      const row = await findCacheRow(database, key);
+      return row !== undefined && row.expiresAt.getTime() > Date.now();
+    },
   };
 }

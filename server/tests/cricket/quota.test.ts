@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { computeLifetimeMs } from '@/cricket/quota';
+import { computeDetailBackoffMs, computeLifetimeMs } from '@/cricket/quota';
 import { DAY_MS, HOUR_MS } from '@/feeds/durations';
 
 const MIDNIGHT = Date.parse('2027-01-14T00:00:00Z');
@@ -33,4 +33,12 @@ test.each([100, 2000, 10_000])('keeps a day of constant viewing within %i hits',
   }
 
   expect(hitsToday).toBeLessThanOrEqual(hitsLimit);
+});
+
+test.each([
+  [60, 0],
+  [80, 6],
+  [114, 12],
+])('after %i of 100 hits at noon, suspends match details for %i hours', (hitsToday, expectedHours) => {
+  expect(computeDetailBackoffMs({ hitsToday, hitsLimit: 100 }, MIDNIGHT + 12 * HOUR_MS)).toBe(expectedHours * HOUR_MS);
 });

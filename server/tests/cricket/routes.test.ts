@@ -131,6 +131,7 @@ describe('GET /cricket/matches/{id}', () => {
   test.each([
     ['with a toss', 86_400, TOSS_ROW],
     ['without a toss', 600, buildMatchRow()],
+    ['of a match that starts in 3 hours', 9000, buildMatchRow({ dateTimeGMT: '2027-01-14T13:00:00' })],
   ])('caches details %s for %i s', async (_description, expectedSeconds, infoRow) => {
     const server = await startServerWithRows({ infoRow });
 
@@ -149,6 +150,15 @@ describe('GET /cricket/matches/{id}', () => {
     });
 
     expect((await server.request.get(MATCH_PATH)).body.match).toMatchObject({ id: MATCH_ID, toss: null });
+  });
+
+  test('stops calling match_info when the list needs the remaining hits', async () => {
+    const server = await startServerWithRows({ rows: buildRows(2), info: { hitsToday: 70, hitsLimit: 100 } });
+    await server.request.get(MATCH_PATH);
+
+    await server.request.get(`/cricket/matches/${buildMatchId(1)}`).expect(200);
+
+    expect(server.upstreamRequests.filter(({ path }) => path === '/v1/match_info')).toHaveLength(1);
   });
 
   test('answers 404 for an unlisted id without calling match_info', async () => {

@@ -121,3 +121,14 @@ test('purges expired rows only', async () => {
   expect(await findCacheRow(database, 'expired')).toBeUndefined();
   expect(await findCacheRow(database, 'current')).toBeDefined();
 });
+
+test.each([
+  [HOUR_MS, true],
+  [0, false],
+])('after a backoff of %i ms starts, isBackoffActive on another instance is %s', async (durationMs, expectedResult) => {
+  const key = randomUUID();
+
+  await createFeedCache(database).startBackoff(key, durationMs);
+
+  expect(await createFeedCache(database).isBackoffActive(key)).toBe(expectedResult);
+});
