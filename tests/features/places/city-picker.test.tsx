@@ -37,7 +37,7 @@ describe('city picker', () => {
 
   test("shows names in the app's language", async () => {
     await renderApp({ isFreshInstall: true, device: { languageCodes: ['ta'] } });
-    await pressControl('ஊரைத் தேர்வுசெய்க');
+    await pressControl('ஊரைத் தேர்வுசெய்');
     expect(await findControl('சென்னை, சென்னை, தமிழ்நாடு')).toBeOnTheScreen();
   });
 });
