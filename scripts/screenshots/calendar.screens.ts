@@ -18,3 +18,9 @@ captureScreen('date-picker', {}, async ({ page, pressControl, t }) => {
   await page.getByTestId('day-cell-2027-01-14').click();
   await pressControl(t('dates.chooseDate'));
 });
+
+captureScreen('date-picker-year-ranges', {}, async ({ page, pressControl, t }) => {
+  await page.getByTestId('day-cell-2027-01-14').click();
+  await pressControl(t('dates.chooseDate'));
+  await pressControl(t('dates.chooseYear'));
+});

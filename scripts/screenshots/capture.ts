@@ -1,7 +1,11 @@
+import { expect } from '@playwright/test';
+
 import { type Language, LANGUAGES } from '@/domain/language';
 import type { Scenario } from '@dev/scenario';
 import { launchPreview, type PreviewApp } from '@e2e/support/preview-app';
 import { test } from '@e2e/support/test';
+
+import { listInaccessibleControls } from './control-audit';
 
 type Variant = { language: Language; colorScheme: 'light' | 'dark'; width: 320 | 390; fontScale?: 2 };
 
@@ -51,6 +55,7 @@ export function captureScreen(
       await prepareScreen?.(app);
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
       await page.screenshot({ path: `screenshots/${fileStem}.png` });
+      expect(await listInaccessibleControls(page)).toEqual([]);
     });
   }
 }
