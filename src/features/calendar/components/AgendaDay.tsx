@@ -59,8 +59,8 @@ export function AgendaDay({ date, isToday, entries, onOpenDay }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  day: { paddingLeft: PAGE_MARGIN - 4, paddingRight: PAGE_MARGIN, paddingVertical: 3, flexDirection: 'row', gap: 4 },
-  date: { width: 40, minHeight: 44, alignSelf: 'flex-start', alignItems: 'center', justifyContent: 'center' },
+  day: { paddingLeft: 4, paddingRight: PAGE_MARGIN, paddingVertical: 3, flexDirection: 'row' },
+  date: { width: 54, minHeight: 44, alignSelf: 'flex-start', alignItems: 'center', justifyContent: 'center' },
   weekday: { marginTop: -3 },
   entries: { flex: 1 },
   entry: { paddingVertical: 7, flexDirection: 'row', alignItems: 'center', gap: 10 },

@@ -62,6 +62,6 @@ export function MonthHeader({ month, today, onMonthChange }: Props): ReactElemen
 const styles = StyleSheet.create({
   header: { paddingTop: 6, paddingLeft: PAGE_MARGIN, paddingRight: 6 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  secondRow: { marginVertical: -4 },
+  secondRow: { marginTop: -6 },
   label: { flex: 1, flexDirection: 'row' },
 });
