@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getRealNow, restartOffline } from './support/feeds';
 import { launchPreview } from './support/preview-app';
 import { test } from './support/test';
 
-/** The stand-in feed plays its matches by the real clock, so the app's clock must agree with it. */
 async function openCricketTab(page: Page) {
-  const app = await launchPreview(page, { now: new Date().toISOString() });
+  const app = await launchPreview(page, { now: getRealNow() });
   await app.openTab('cricket');
   await page.getByRole('heading', { name: 'Live' }).waitFor();
   return app;
@@ -24,9 +24,7 @@ test('opens a finished Test with its innings, toss and venue', async ({ page }) 
 test('shows the last scores offline after a restart', async ({ page }) => {
   const app = await openCricketTab(page);
 
-  await page.reload();
-  await page.getByTestId('tab-bar').waitFor();
-  await page.evaluate(() => window.standIns.connectivity.setOnline(false));
+  await restartOffline(app);
   await app.openTab('cricket');
 
   await expect(page.getByText(/^You're offline · as of /)).toBeVisible();

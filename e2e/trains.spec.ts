@@ -1,22 +1,16 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { getRealNow, restartOffline } from './support/feeds';
 import { launchPreview } from './support/preview-app';
 import { test } from './support/test';
 import {
   checkPnr,
-  getRealNow,
   openFavourite,
   openJourneyForm,
   openPnrScreen,
   searchStations,
   searchTrains,
 } from './support/trains';
-
-async function restartOffline(page: Page) {
-  await page.reload();
-  await page.getByTestId('tab-bar').waitFor();
-  await page.evaluate(() => window.standIns.connectivity.setOnline(false));
-}
 
 test('opens the timetable of a starred train offline after a restart', async ({ page }) => {
   const app = await launchPreview(page);
@@ -26,7 +20,7 @@ test('opens the timetable of a starred train offline after a restart', async ({ 
   await app.pressControl('Add 12637 to favourites');
   await expect(app.getControl('Remove 12637 from favourites')).toBeVisible();
 
-  await restartOffline(page);
+  await restartOffline(app);
   await openFavourite(app, '12637 Pandian Express');
 
   await expect(page.getByText(/You're offline · as of/)).toBeVisible();
@@ -54,7 +48,7 @@ test('shows a checked PNR offline after a restart', async ({ page }) => {
   await checkPnr(app, '123-456 7890');
   await expect(page.getByText('Coach B2, berth 35 · Upper')).toBeVisible();
 
-  await restartOffline(page);
+  await restartOffline(app);
   await openPnrScreen(app);
   await app.pressControl('Chennai Egmore to Madurai Jn');
 

@@ -1,10 +1,5 @@
 import type { PreviewApp } from './preview-app';
 
-/** The stand-in feed dates its bookings from the real clock, so the app's clock must agree with it. */
-export function getRealNow(): string {
-  return new Date().toISOString();
-}
-
 export async function searchTrains({ page, t, openTab }: PreviewApp, text: string): Promise<void> {
   await openTab('trains');
   await page.getByRole('searchbox', { name: t('trains.search.label') }).fill(text);

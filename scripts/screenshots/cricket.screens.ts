@@ -1,5 +1,6 @@
 import type { Match } from '@/api/cricket';
 import { listIntegers } from '@/domain/arrays';
+import { setOffline } from '@e2e/support/feeds';
 import type { PreviewApp } from '@e2e/support/preview-app';
 import {
   FETCHED_AT,
@@ -35,10 +36,6 @@ async function showMatch(app: PreviewApp, match: Match, fetchedAt = FETCHED_AT):
   await app.page.route(`${LIST_URL}/*`, (route) => route.fulfill({ json: { match, fetchedAt } }));
   await showMatches(app, [match], fetchedAt);
   await app.page.getByTestId('match-list').getByRole('button').click();
-}
-
-function setOffline({ page }: PreviewApp): Promise<void> {
-  return page.evaluate(() => window.standIns.connectivity.setOnline(false));
 }
 
 captureScreen('cricket', { isMainScreen: true }, (app) => showMatches(app, MATCHES));

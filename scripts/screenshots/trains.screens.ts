@@ -1,11 +1,11 @@
 import { listIntegers } from '@/domain/arrays';
 import { MAX_FAVOURITE_COUNT } from '@/domain/trains';
 import { seedFavouriteTrains, seedSampleTrains } from '@dev/sample-data/trains';
+import { getRealNow, setOffline } from '@e2e/support/feeds';
 import type { PreviewApp } from '@e2e/support/preview-app';
 import {
   checkPnr,
   fillPnr,
-  getRealNow,
   openFavourite,
   openJourneyForm,
   openPnrScreen,
@@ -24,10 +24,6 @@ const SPECIAL_TRAINS = listIntegers(1, MAX_FAVOURITE_COUNT).map((index) => ({
   name: 'Special',
 }));
 const FULL_FAVOURITES = { seeds: [seedFavouriteTrains(SPECIAL_TRAINS)] };
-
-function setOffline({ page }: PreviewApp): Promise<void> {
-  return page.evaluate(() => window.standIns.connectivity.setOnline(false));
-}
 
 async function suspendRequests({ page }: PreviewApp): Promise<void> {
   await page.route(/\/(trains|pnr)\//, () => undefined);

@@ -1,11 +1,11 @@
 import { normalizeDigits } from '@/domain/text';
 
-export const PNR_LENGTH = 10;
+const PNR_LENGTH = 10;
 
 /** White space, hyphens, dashes, and the invisible direction marks that messaging apps put around a number. */
 const SEPARATOR = /[\s\u2010-\u2015\u200b-\u200f\u202a-\u202e-]/g;
 
-export type PnrProblem = 'notDigits' | 'wrongLength';
+type PnrProblem = 'notDigits' | 'wrongLength';
 
 /** Removes separators from `text` and converts its digits. Other characters stay, for `findPnrProblem` to report. */
 export function normalizePnr(text: string): string {

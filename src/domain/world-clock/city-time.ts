@@ -3,7 +3,7 @@ import type { GeoLocation } from '@/domain/places';
 import { getUtcOffsetMs, type Instant, type IsoDate, type LocalTime, toLocalDate, toLocalTime } from '@/domain/time';
 
 /** `offsetFromDeviceMs` is positive when the city's clocks are ahead of the device's. */
-export type CityTime = { date: IsoDate; time: LocalTime; offsetFromDeviceMs: number; isDaytime: boolean };
+type CityTime = { date: IsoDate; time: LocalTime; offsetFromDeviceMs: number; isDaytime: boolean };
 
 export function computeCityTime(city: GeoLocation, instant: Instant, deviceTimeZone: string): CityTime {
   return {
