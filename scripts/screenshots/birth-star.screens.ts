@@ -87,7 +87,7 @@ captureScreen(
 );
 captureScreen(
   'birth-star-result-unknown-time',
-  { seeds: [seedUntimedProfile('1990-08-14', 3)], height: 1150 },
+  { isMainScreen: true, seeds: [seedUntimedProfile('1990-08-14', 3)], height: 1150 },
   openProfile,
 );
 captureScreen(

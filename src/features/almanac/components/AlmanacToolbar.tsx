@@ -18,29 +18,24 @@ type Props = DayProps & {
 /** The place whose almanac is shown, with the Today and Share actions. */
 export function AlmanacToolbar({ date, place, onShowToday }: Props): ReactElement {
   const { t } = useTranslation();
+  const { shareSheet } = useServices();
+  const shareText = useShareText(date, place);
+
   return (
     <CompactView style={styles.toolbar}>
       <PlaceChip />
       <View style={styles.actions}>
         {onShowToday && <Chip label={t('dates.today')} onPress={onShowToday} />}
-        {!isSkippedDate(date, place.timeZone) && <ShareButton date={date} place={place} />}
+        <IconButton
+          icon={ShareIcon}
+          size={22}
+          color="accent"
+          accessibilityLabel={t('common.share')}
+          isDisabled={isSkippedDate(date, place.timeZone)}
+          onPress={() => void shareSheet.shareText(shareText)}
+        />
       </View>
     </CompactView>
-  );
-}
-
-function ShareButton({ date, place }: DayProps): ReactElement {
-  const { t } = useTranslation();
-  const { shareSheet } = useServices();
-  const shareText = useShareText(date, place);
-  return (
-    <IconButton
-      icon={ShareIcon}
-      size={22}
-      color="accent"
-      accessibilityLabel={t('common.share')}
-      onPress={() => void shareSheet.shareText(shareText)}
-    />
   );
 }
 

@@ -35,7 +35,7 @@ export function SegmentRow({ segment, timeRange, isCurrent, onPress }: Props): R
         {segment.index}
       </Text>
       <View style={styles.content}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.firstLine]}>
           <Text variant="caption" color={foreground} isTabular>
             {timeRange}
           </Text>
@@ -49,11 +49,7 @@ export function SegmentRow({ segment, timeRange, isCurrent, onPress }: Props): R
               {kalamLabel}
             </Text>
           )}
-          {isCurrent && (
-            <View style={styles.badge}>
-              <Badge label={t('almanac.segments.now')} tone="inverse" size="small" />
-            </View>
-          )}
+          {isCurrent && <Badge label={t('almanac.segments.now')} tone="inverse" size="small" />}
         </View>
       </View>
     </Touchable>
@@ -70,12 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: 8,
   },
   content: { flex: 1 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 10,
-  },
-  badge: { marginLeft: 'auto', marginTop: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  firstLine: { justifyContent: 'space-between' },
 });

@@ -46,8 +46,8 @@ function TimeColumn({ event, label, value }: SkyTime): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 12, gap: 12 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 8 },
   pairs: { marginHorizontal: -8 },
-  pair: { flexGrow: 1, flexShrink: 1 },
-  column: { flexGrow: 1, flexShrink: 1 },
+  pair: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-around' },
+  column: { flexShrink: 1 },
 });

@@ -28,25 +28,19 @@ export function SkyTimesGrid({ date, place }: DayProps): ReactElement {
 function TimeCell({ event, label, value }: SkyTime): ReactElement {
   return (
     <View testID={`${event}-time`} style={styles.cell}>
-      <Icon source={isRise(event) ? ArrowUpIcon : ArrowDownIcon} size={20} color={getEventColor(event)} />
-      <View style={styles.texts}>
-        <Text variant="caption" color="textMuted">
+      <View style={styles.label}>
+        <Icon source={isRise(event) ? ArrowUpIcon : ArrowDownIcon} size={17} color={getEventColor(event)} />
+        <Text variant="caption" color={getEventColor(event)}>
           {label}
         </Text>
-        <Text variant="heading">{value}</Text>
       </View>
+      <Text variant="heading">{value}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    marginLeft: -4,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    rowGap: 10,
-  },
-  cell: { minWidth: '50%', flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
-  texts: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
+  cell: { minWidth: '50%', flexShrink: 1 },
+  label: { marginLeft: -3, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -61,12 +61,7 @@ function FamilyMembers({ profiles, date, place }: Props & { profiles: readonly B
   return (
     <>
       {profiles.slice(0, visibleCount).map((profile) => (
-        <FamilyMemberCard
-          key={profile.id}
-          profile={profile}
-          date={date}
-          place={place}
-        />
+        <FamilyMemberCard key={profile.id} profile={profile} date={date} place={place} />
       ))}
       {profiles.length > visibleCount && (
         <Button

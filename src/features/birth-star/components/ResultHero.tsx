@@ -9,7 +9,7 @@ import { HeroCard } from './HeroCard';
 import { StarRing } from './StarRing';
 
 const RING_SIZE = 248;
-const MAX_CAPTION_WIDTH = 120;
+const MAX_CAPTION_WIDTH = 124;
 const MAX_NAME_WIDTH = 160;
 
 export function ResultHero({ result }: { result: BirthResult }): ReactElement {
@@ -36,9 +36,9 @@ export function ResultHero({ result }: { result: BirthResult }): ReactElement {
         >
           {nameLines.join('\n')}
         </FittedText>
-        <Text weight="semibold" color="sunText" align="center">
+        <FittedText weight="semibold" color="sunText" maxWidth={MAX_CAPTION_WIDTH}>
           {birth.pada === null ? t('birthStar.result.padaUnknown') : t('birthStar.pada', { pada: birth.pada })}
-        </Text>
+        </FittedText>
       </StarRing>
       <Text variant="caption" align="center">
         {details}
