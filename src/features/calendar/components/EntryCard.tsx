@@ -12,6 +12,7 @@ import { EntryButton } from './EntryButton';
 export function EntryCard({ entry }: { entry: CalendarEntry }): ReactElement {
   const colors = useColors();
   const { mark, background } = ENTRY_COLORS[entry.kind];
+  const hasAction = entry.renderSheet !== undefined || entry.onPress !== undefined;
   const accessibilityLabel = [entry.title, entry.description, entry.indicator?.label].filter(Boolean).join(', ');
 
   return (
@@ -30,7 +31,7 @@ export function EntryCard({ entry }: { entry: CalendarEntry }): ReactElement {
         </Text>
       </View>
       {entry.indicator && <Icon source={entry.indicator.icon} size={20} color={mark} />}
-      {entry.renderSheet && <Icon source={ChevronRightIcon} size={22} color="textMuted" />}
+      {hasAction && !entry.indicator && <Icon source={ChevronRightIcon} size={22} color="textMuted" />}
     </EntryButton>
   );
 }
