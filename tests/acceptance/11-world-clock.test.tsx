@@ -11,5 +11,6 @@ test('a city in UTC+9 shows the time nine hours after UTC', async () => {
   await pressControl('Tokyo');
 
   expect(await screen.findByText('13:11')).toBeOnTheScreen();
-  expect(screen.getByText('Thu, 14 Jan · 9 h ahead')).toBeOnTheScreen();
+  expect(screen.getByText('Thu, 14 Jan')).toBeOnTheScreen();
+  expect(screen.getByText('9 h ahead')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ async function openWorldClock(cities = [DUBAI, LONDON, EDISON]) {
 
 test('a row reads as its time, daylight, date and offset', async () => {
   await openWorldClock();
-  expect(screen.getByLabelText('Edison, 11:11 PM, Night, Wed, 13 Jan · 10 h 30 min behind')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Edison, 11:11 PM, Night, Wed, 13 Jan, 10 h 30 min behind')).toBeOnTheScreen();
 });
 
 test('the times advance on the minute', async () => {

@@ -30,7 +30,8 @@ export function ClockRow({ city, preview, onDelete }: Props): ReactElement {
     return t(offsetFromDeviceMs > 0 ? 'worldClock.ahead' : 'worldClock.behind', { duration });
   }
 
-  const details = `${formatDate(date, 'weekday')} · ${formatOffset()}`;
+  const dateText = formatDate(date, 'weekday');
+  const offsetText = formatOffset();
   const daylightText = t(isDaytime ? 'worldClock.day' : 'worldClock.night');
 
   // A screen reader uses the row's Delete action instead of this button, which lies behind the row.
@@ -53,7 +54,7 @@ export function ClockRow({ city, preview, onDelete }: Props): ReactElement {
       <View
         accessible
         role="listitem"
-        aria-label={[name, formatClockTime(time), daylightText, details].join(', ')}
+        aria-label={[name, formatClockTime(time), daylightText, dateText, offsetText].join(', ')}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={onDelete}
         style={styles.row}
@@ -61,9 +62,12 @@ export function ClockRow({ city, preview, onDelete }: Props): ReactElement {
         <IconCircle icon={isDaytime ? SunIcon : MoonIcon} tone={isDaytime ? 'sun' : 'moon'} />
         <View style={styles.texts}>
           <Text variant="heading">{name}</Text>
-          <Text variant="caption" color="textMuted">
-            {details}
-          </Text>
+          <View style={styles.details}>
+            <Text variant="caption">{dateText}</Text>
+            <Text variant="caption" color="textMuted">
+              {offsetText}
+            </Text>
+          </View>
         </View>
         <ClockTime time={time} color={preview.isPreviewing ? 'accent' : 'text'} />
       </View>
@@ -82,5 +86,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   texts: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   deleteButton: { paddingHorizontal: 20, backgroundColor: colors.danger },
 }));
