@@ -72,7 +72,7 @@ captureScreen('cricket-offline-no-cache', {}, async (app) => {
   await app.openTab('cricket');
 });
 
-captureScreen('cricket-match-chase', { isMainScreen: true, height: 960 }, (app) => showMatch(app, LIVE_ODI));
+captureScreen('cricket-match-chase', { isMainScreen: true, height: 1020 }, (app) => showMatch(app, LIVE_ODI));
 captureScreen('cricket-match-first-innings', {}, (app) => showMatch(app, FIRST_INNINGS_MATCH));
 captureScreen('cricket-match-test', { height: 1020 }, (app) => showMatch(app, FINISHED_TEST));
 captureScreen('cricket-match-upcoming', {}, (app) => showMatch(app, UPCOMING_TEST));

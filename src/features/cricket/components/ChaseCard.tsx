@@ -45,8 +45,8 @@ export function ChaseCard({ match }: { match: Match }): ReactElement | null {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingTop: 12, gap: 12 },
-  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  statistic: { minWidth: '30%', flexGrow: 1, flexShrink: 1 },
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 8 },
+  statistic: { minWidth: '26%', flexGrow: 1, flexShrink: 1 },
   track: { borderRadius: 3, backgroundColor: colors.border },
   progress: { height: 6, borderRadius: 3, backgroundColor: colors.accent },
 }));

@@ -51,7 +51,7 @@ function TeamColumn({ match, teamScore }: { match: Match; teamScore: TeamScore }
         </CompactView>
       )}
       {isYetToBat && (
-        <Text variant="caption" color="textMuted" align="center">
+        <Text variant="caption" color="textMuted" align="center" style={styles.yetToBat}>
           {t('cricket.yetToBat')}
         </Text>
       )}
@@ -84,4 +84,5 @@ const styles = StyleSheet.create({
   name: { marginTop: 8, marginBottom: 2 },
   // Aligns the two scores when only one name wraps.
   score: { marginTop: 'auto' },
+  yetToBat: { marginVertical: 'auto' },
 });
