@@ -9,6 +9,7 @@ import { type Train, trainSchema } from './timetable';
 export const MIN_TRAIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 60;
 const MAX_RECENT_SEARCH_COUNT = 6;
+const TRAIN_NUMBER = /\b\d{5}\b/;
 
 export const journeySearchSchema = z
   .object({ from: stationSchema, to: stationSchema, date: z.iso.date() })
@@ -27,6 +28,12 @@ export type RecentSearches = z.infer<typeof recentSearchesSchema>;
 /** Returns `text` in the form and length that the train and station searches accept. */
 export function toRailQuery(text: string): string {
   return Array.from(normalizeSearchText(text)).slice(0, MAX_QUERY_LENGTH).join('');
+}
+
+/** Reduces a `query` with a whole train number, such as "12951 rajdhani" or "129 51", to that number. */
+export function toTrainQuery(query: string): string {
+  const joinedDigitsQuery = query.replace(/(\d) (?=\d)/g, '$1');
+  return TRAIN_NUMBER.exec(query)?.[0] ?? TRAIN_NUMBER.exec(joinedDigitsQuery)?.[0] ?? query;
 }
 
 /** Puts `search` first, replacing an earlier search between the same stations. */

@@ -1,4 +1,4 @@
-import { addRecentJourney, addRecentTrain, listDistinctStations, toRailQuery } from '@/domain/trains';
+import { addRecentJourney, addRecentTrain, listDistinctStations, toRailQuery, toTrainQuery } from '@/domain/trains';
 import { EGMORE, MADURAI, PANDIAN } from '@tests/fixtures/trains';
 
 const OUTBOUND_JOURNEY = { from: EGMORE, to: MADURAI, date: '2027-01-21' };
@@ -28,4 +28,15 @@ test('keeps the six newest trains', () => {
 
 test('lists each recent station once', () => {
   expect(listDistinctStations([OUTBOUND_JOURNEY, RETURN_JOURNEY])).toEqual([EGMORE, MADURAI]);
+});
+
+test.each([
+  ['12951 rajdhani express', '12951'],
+  ['train no. 12951 3a', '12951'],
+  ['129 51', '12951'],
+  ['1295', '1295'],
+  ['1234567890', '1234567890'],
+  ['vande bharat', 'vande bharat'],
+])('searches for the train "%s" as "%s"', (query, expectedQuery) => {
+  expect(toTrainQuery(query)).toBe(expectedQuery);
 });

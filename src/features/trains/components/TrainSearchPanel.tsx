@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBackendClient } from '@/api/backend-context';
 import { createTrainSearchQuery, type TrainSummary } from '@/api/trains';
-import { MIN_TRAIN_QUERY_LENGTH } from '@/domain/trains';
+import { MIN_TRAIN_QUERY_LENGTH, toTrainQuery } from '@/domain/trains';
 import { useCachedQuery } from '@/features/feeds';
 import { formatRoute } from '@/features/trains/train-text';
 import { useRecentSearches } from '@/features/trains/use-recent-searches';
@@ -52,7 +52,7 @@ function RecentTrains(): ReactElement {
 export function TrainSearchPanel(): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const debouncedQuery = useSearchQuery(text);
+  const debouncedQuery = toTrainQuery(useSearchQuery(text));
   const isSearching = debouncedQuery.length >= MIN_TRAIN_QUERY_LENGTH;
   const query = useCachedQuery({
     ...createTrainSearchQuery(useBackendClient(), debouncedQuery),
