@@ -1,5 +1,5 @@
 import { listIntegers } from '@/domain/arrays';
-import { MAX_FAVOURITE_COUNT } from '@/domain/trains';
+import { MAX_FAVOURITE_COUNT, type Timetable } from '@/domain/trains';
 import { seedFavouriteTrains, seedSampleTrains } from '@dev/sample-data/trains';
 import { getRealNow, setOffline } from '@e2e/support/feeds';
 import type { PreviewApp } from '@e2e/support/preview-app';
@@ -24,6 +24,28 @@ const SPECIAL_TRAINS = listIntegers(1, MAX_FAVOURITE_COUNT).map((index) => ({
   name: 'Special',
 }));
 const FULL_FAVOURITES = { seeds: [seedFavouriteTrains(SPECIAL_TRAINS)] };
+
+const LONG_NAME_STATIONS = [
+  { code: 'TVC', name: 'Thiruvananthapuram Central' },
+  { code: 'VGLJ', name: 'Veerangana Lakshmibai Jhansi' },
+  { code: 'NZM', name: 'Hazrat Nizamuddin Jn' },
+  { code: 'NDLS', name: 'New Delhi' },
+];
+
+const LONG_NAME_TIMETABLE: Timetable = {
+  number: '12637',
+  name: 'Thiruvananthapuram Central - New Delhi Special',
+  runningDays: [1, 3, 5],
+  durationMinutes: 2995,
+  classCodes: ['1A', '2A', '3A', '3E', 'SL', '2S'],
+  stops: LONG_NAME_STATIONS.map((station, index) => ({
+    station,
+    arrival: { time: '10:40', dayOffset: index },
+    departure: { time: '10:48', dayOffset: index },
+    distanceKm: 1000 * index,
+    platform: '10A',
+  })),
+};
 
 async function suspendRequests({ page }: PreviewApp): Promise<void> {
   await page.route(/\/(trains|pnr)\//, () => undefined);
@@ -107,6 +129,12 @@ captureScreen('trains-stations-search', {}, async (app) => {
 captureScreen('train-detail', MAIN_SAMPLE, (app) => openFavourite(app, '12637 Pandian Express'));
 captureScreen('train-detail-not-found', FULL_FAVOURITES, (app) => openFavourite(app, '06001 Special'));
 
+captureScreen('train-detail-long-names', SAMPLE, async (app) => {
+  const json = { timetable: LONG_NAME_TIMETABLE, fetchedAt: getRealNow() };
+  await app.page.route('**/api/trains/12637', (route) => route.fulfill({ json }));
+  await openFavourite(app, '12637 Pandian Express');
+});
+
 captureScreen('train-detail-loading', SAMPLE, async (app) => {
   await suspendRequests(app);
   await openFavourite(app, '12637 Pandian Express');
@@ -118,7 +146,8 @@ captureScreen('train-detail-offline', { ...SAMPLE, ...REAL_CLOCK }, async (app) 
   await setOffline(app);
 });
 
-captureScreen('pnr', { ...REAL_CLOCK, isMainScreen: true, height: 900 }, (app) => showBooking(app, '1234567890'));
+captureScreen('pnr', { ...REAL_CLOCK, isMainScreen: true, height: 960 }, (app) => showBooking(app, '1234567890'));
+captureScreen('pnr-cancelled', REAL_CLOCK, (app) => showBooking(app, '4444444444'));
 captureScreen('pnr-empty', {}, openPnrScreen);
 captureScreen('pnr-expired', {}, (app) => checkPnr(app, '8642097531'));
 captureScreen('pnr-unavailable', {}, (app) => checkPnr(app, '9999999999'));
