@@ -112,6 +112,7 @@ describe('Add to calendar', () => {
       notes: 'Chennai Egmore to Madurai Jn\nPNR 1234567890',
       start: '2027-01-21T16:10:00.000Z',
       end: '2027-01-21T23:55:00.000Z',
+      reminderMinutes: 60,
     });
   });
 

@@ -27,7 +27,7 @@ export function BookingDetails({ pnr, booking, fetchedAt }: Props): ReactElement
       date: booking.journeyDate,
       title: formatTrain({ number: booking.trainNumber, name: booking.trainName }),
       notes: `${formatRoute(t, booking.from, booking.to)}\nPNR ${pnr}`,
-      ...(times ? { interval: getJourneyInterval(booking.journeyDate, times) } : { allDay: true }),
+      ...(times ? { interval: getJourneyInterval(booking.journeyDate, times), reminderMinutes: 60 } : { allDay: true }),
     });
   }
 

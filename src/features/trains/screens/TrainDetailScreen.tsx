@@ -28,7 +28,7 @@ export function TrainDetailScreen({ navigation, route }: ScreenProps<'TrainDetai
         icon={SearchOffIcon}
         title={t('trains.timetable.notFoundTitle')}
         message={t('trains.timetable.notFoundMessage')}
-        action={{ label: t('trains.search.introTitle'), onPress: () => navigation.goBack() }}
+        action={{ label: t('trains.search.introTitle'), onPress: () => navigation.popToTop() }}
       />
     );
   }
