@@ -15,7 +15,7 @@ export function DayAlmanac({ date }: { date: IsoDate }): ReactElement {
   return (
     <>
       <LocationBanner />
-      {place ? <AlmanacCards date={date} place={place} /> : <PlacePrompt size="compact" />}
+      {place ? <AlmanacCards date={date} place={place} /> : <PlacePrompt size="full" />}
     </>
   );
 }
