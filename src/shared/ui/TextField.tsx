@@ -12,6 +12,8 @@ type Props = TextInputProps & {
   /** Leaves the label to screen readers, for a field whose purpose the screen already shows. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Rendered inside the field, after the text: a clear button, for example. */
+  trailing?: ReactNode;
   /** Rendered inside the field, below the text: a character counter, for example. */
   footer?: ReactNode;
 };
@@ -20,6 +22,7 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  trailing,
   footer,
   style,
   onFocus,
@@ -37,19 +40,22 @@ export function TextField({
         </Text>
       )}
       <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
-        <TextInput
-          aria-label={label}
-          {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, style]}
-        />
+        <View style={styles.inputRow}>
+          <TextInput
+            aria-label={label}
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, style]}
+          />
+          {trailing}
+        </View>
         {footer}
       </View>
       {error !== undefined && <FieldError message={error} />}
@@ -63,5 +69,6 @@ const useStyles = createThemedStyles((colors) => ({
   box: { borderWidth: 1, borderColor: colors.surface, borderRadius: RADIUS.card, backgroundColor: colors.surface },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-  input: { minHeight: 46, paddingHorizontal: 15, paddingVertical: 12 },
+  inputRow: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1, minWidth: 0, minHeight: 46, paddingHorizontal: 15, paddingVertical: 12 },
 }));

@@ -73,6 +73,14 @@ test('refreshes the status when Check is pressed again', async () => {
   expect(await screen.findByText('Prepared')).toBeOnTheScreen();
 });
 
+test('returns to the recent PNRs when the field is cleared', async () => {
+  await renderBooking();
+
+  await pressControl('Clear');
+
+  expect(await findControl(RECENT_PNR_NAME)).toBeOnTheScreen();
+});
+
 test("opens the train's timetable", async () => {
   await renderBooking();
 

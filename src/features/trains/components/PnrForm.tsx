@@ -1,9 +1,10 @@
+import CancelIcon from '@material-symbols/svg-400/rounded/cancel-fill.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { findPnrProblem, normalizePnr } from '@/domain/trains';
-import { Button, TextField } from '@/shared/ui';
+import { Button, IconButton, TextField } from '@/shared/ui';
 
 type Props = { text: string; onChangeText: (text: string) => void; onCheck: (pnr: string) => void };
 
@@ -16,6 +17,16 @@ export function PnrForm({ text, onChangeText, onCheck }: Props): ReactElement {
   function submitForm(): void {
     if (problem === null) onCheck(pnr);
   }
+
+  const clearButton = (
+    <IconButton
+      icon={CancelIcon}
+      size={20}
+      color="textMuted"
+      accessibilityLabel={t('common.clear')}
+      onPress={() => onChangeText('')}
+    />
+  );
 
   return (
     <View style={styles.form}>
@@ -30,6 +41,7 @@ export function PnrForm({ text, onChangeText, onCheck }: Props): ReactElement {
           enterKeyHint="search"
           autoComplete="off"
           weight={text === '' ? 'regular' : 'semibold'}
+          trailing={text !== '' && clearButton}
           onChangeText={onChangeText}
           onSubmitEditing={submitForm}
           style={text !== '' && styles.digits}
@@ -45,5 +57,5 @@ const styles = StyleSheet.create({
   // The field takes the spare width. A button that does not fit beside it fills the next line.
   field: { flexGrow: 100, flexBasis: '60%' },
   button: { flexGrow: 1 },
-  digits: { letterSpacing: 1 },
+  digits: { paddingRight: 0, letterSpacing: 1 },
 });
