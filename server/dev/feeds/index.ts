@@ -14,7 +14,7 @@ const STAND_IN_FEEDS: StandInFeed[] = [
   { urlSetting: 'CRICKET_API_URL', keySetting: 'CRICKET_API_KEY', createApp: createCricketApp },
 ];
 
-export type RunningFeeds = {
+type RunningFeeds = {
   /** The address and key of each stand-in, as overrides of the caller's environment. */
   environment: Environment;
   getRequestCount: () => number;

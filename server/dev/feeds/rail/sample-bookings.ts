@@ -1,7 +1,7 @@
 /** Each status is `CODE`, `CODE/queue position` or `CODE/coach/berth number/berth code`. */
 export type SamplePassenger = { booking: string; current: string };
 
-export type SampleBooking = {
+type SampleBooking = {
   shape: 'nested' | 'flat';
   trainNumber: string;
   classCode: string;
