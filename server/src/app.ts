@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { PgBoss } from 'pg-boss';
@@ -5,7 +6,8 @@ import type { PgBoss } from 'pg-boss';
 import type { Config } from '@/config';
 import type { Database } from '@/db/database';
 import { FEEDBACK_ROUTES } from '@/feedback/routes';
-import { createFeedContext, FEED_ROUTES } from '@/feeds/routes';
+import { createFeedCache } from '@/feeds/cache';
+import { FEED_ROUTES } from '@/feeds/routes';
 import { HEALTH_ROUTES } from '@/health/routes';
 import { createErrorHandler } from '@/http/error-handler';
 import { HttpError } from '@/http/errors';
@@ -22,7 +24,7 @@ type AppDependencies = { config: Config; database: Database; jobQueue: PgBoss; l
 export function createApp({ config, database, jobQueue, logger }: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY);
-  app.use(createRequestLogger(logger), helmet());
+  app.use(createRequestLogger(logger), helmet(), compression());
 
   app.use(createRouter(HEALTH_ROUTES, database));
   app.use(
@@ -32,7 +34,7 @@ export function createApp({ config, database, jobQueue, logger }: AppDependencie
     ]),
   );
   app.use(
-    createRouter(FEED_ROUTES, createFeedContext(config, database), [
+    createRouter(FEED_ROUTES, { config, logger, cache: createFeedCache(database) }, [
       createRateLimiter(database, { name: 'api', requestCount: config.API_RATE_LIMIT, windowSeconds: 60 }),
     ]),
   );

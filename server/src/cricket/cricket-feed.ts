@@ -79,8 +79,8 @@ export async function getMatchDetail(
     const { value: detailed } = await getMatchInfo(context, id, signal);
     return { match: mergeMatchInfo(listed, detailed), fetchedAt };
   } catch (error) {
-    // The listed row has the current score, which is worth serving without the toss.
-    if (error instanceof UpstreamError) return { match: listed, fetchedAt };
-    throw error;
+    if (!(error instanceof UpstreamError)) throw error;
+    context.logger.warn({ error }, 'match_info failed; serving the listed row without the toss');
+    return { match: listed, fetchedAt };
   }
 }

@@ -12,7 +12,7 @@ import {
 import { useTestDatabase } from '@tests/support/server';
 import { respondWithJson } from '@tests/support/upstream';
 
-import { getLifetimeSeconds, respondWithRows, startCricketServer } from './cricket-server';
+import { CRICKET_API_KEY, getLifetimeSeconds, respondWithRows, startCricketServer } from './cricket-server';
 
 const MATCH_PATH = `/cricket/matches/${MATCH_ID}`;
 const TOSS_ROW = buildMatchRow({ tossWinner: 'india', tossChoice: 'bowl', score: [] });
@@ -23,6 +23,13 @@ vi.setSystemTime(NOW);
 
 function startServerWithRows(rows = {}) {
   return startCricketServer(database, respondWithRows(rows));
+}
+
+function startServerWithInfoHandler(handleInfoRequest) {
+  return startCricketServer(database, (request, response) => {
+    const handleRequest = request.path === '/v1/match_info' ? handleInfoRequest : respondWithRows();
+    handleRequest(request, response);
+  });
 }
 
 async function fetchMatches(rows) {
@@ -80,6 +87,14 @@ describe('GET /cricket/matches', () => {
 
   test('drops a malformed row that is alone on its page', async () => {
     expect(await fetchMatches({ rows: [...buildRows(25), { id: 7 }] })).toHaveLength(25);
+  });
+
+  test('compresses a long list', async () => {
+    const server = await startServerWithRows({ rows: buildRows(25) });
+
+    const { headers } = await server.request.get('/cricket/matches').set('Accept-Encoding', 'gzip');
+
+    expect(headers['content-encoding']).toBe('gzip');
   });
 
   test('makes one refresh for 100 concurrent viewers', async () => {
@@ -144,12 +159,20 @@ describe('GET /cricket/matches/{id}', () => {
     ['fails', respondWithJson(buildFailure('ERR'))],
     ['never responds', () => {}],
   ])('serves the listed row when match_info %s', async (_description, handleInfoRequest) => {
-    const server = await startCricketServer(database, (request, response) => {
-      const handleRequest = request.path === '/v1/match_info' ? handleInfoRequest : respondWithRows();
-      handleRequest(request, response);
-    });
+    const server = await startServerWithInfoHandler(handleInfoRequest);
 
     expect((await server.request.get(MATCH_PATH)).body.match).toMatchObject({ id: MATCH_ID, toss: null });
+  });
+
+  test('logs a failure of match_info without the key', async () => {
+    const server = await startServerWithInfoHandler(
+      respondWithJson(buildFailure(`Invalid API Key ${CRICKET_API_KEY}`)),
+    );
+
+    await server.request.get(MATCH_PATH);
+
+    expect(server.getLogText()).toContain('cricket provider reported an invalid CRICKET_API_KEY');
+    expect(server.getLogText()).not.toContain(CRICKET_API_KEY);
   });
 
   test('stops calling match_info when the list needs the remaining hits', async () => {
