@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openDay, pickDate, pressControl, renderApp, swipePager } from '@tests/support';
+import { enterSearchText, openDay, pickDate, pressControl, renderApp, swipePager } from '@tests/support';
 
 test.each([
   ['left moves to the next day', '2027-01-31', -200, 'February 2027'],
@@ -21,4 +21,13 @@ test('the title opens a picker that jumps to any date', async () => {
   await pressControl('Choose a date');
   await pickDate('1954-08-15');
   expect(screen.getByText('August 1954')).toBeOnTheScreen();
+});
+
+test('choosing a city in the prompt replaces the prompt with its times', async () => {
+  await renderApp({ place: null });
+  await openDay('2027-01-14');
+  await pressControl('Choose a city');
+  await enterSearchText('Chennai');
+  await pressControl('Chennai');
+  expect(await screen.findByText('6:35 AM')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildLocality, seedDefaultPlace } from '@dev/sample-data/places';
-import { findControl, openDay, openFromMore, pressControl, renderApp } from '@tests/support';
+import { findControl, openFromMore, pressControl, renderApp } from '@tests/support';
 
 /** Saves Chennai and Kochi. Kochi is the default. */
 async function openPlaces() {
@@ -11,9 +11,8 @@ async function openPlaces() {
 }
 
 describe('Places screen', () => {
-  test('opens from the prompt in the Day view', async () => {
+  test('opens from the prompt in the month view', async () => {
     await renderApp({ place: null });
-    await openDay('2027-01-14');
     await pressControl('Choose your place');
     expect(await screen.findByText('No saved places yet')).toBeOnTheScreen();
   });
