@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import type { IsoDate } from '@/domain/time';
-import { eventScreens, ReminderScheduler } from '@/features/events';
+import { EventEditorScreen, ReminderScheduler } from '@/features/events';
 import { FirstLaunchSheet, useLocationRefresh } from '@/features/places';
 import type { RouteParams } from '@/shared/navigation';
 import { ANIMATION_MS, useColors } from '@/shared/theme';
@@ -47,13 +47,11 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {eventScreens.EventEditor && (
-          <Stack.Screen
-            name="EventEditor"
-            component={eventScreens.EventEditor}
-            options={{ animation: 'slide_from_bottom', animationDuration: ANIMATION_MS }}
-          />
-        )}
+        <Stack.Screen
+          name="EventEditor"
+          getComponent={() => EventEditorScreen}
+          options={{ animation: 'slide_from_bottom', animationDuration: ANIMATION_MS }}
+        />
       </Stack.Navigator>
       {isReady && <ReminderScheduler onOpenDay={openDay} />}
       <FirstLaunchSheet />

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
-import { SCREENS, TabStack } from './TabStack';
+import { TabStack } from './TabStack';
 
 const Tab = createBottomTabNavigator();
 
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.filter((tab) => tab.initialRouteName in SCREENS).map(({ name, initialRouteName }) => (
+      {TABS.map(({ name, initialRouteName }) => (
         <Tab.Screen key={name} name={name}>
           {() => <TabStack initialRouteName={initialRouteName} />}
         </Tab.Screen>

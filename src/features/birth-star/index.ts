@@ -1,15 +1,6 @@
-import type { FeatureScreens } from '@/shared/navigation';
-
-import { BirthStarFormScreen } from './screens/BirthStarFormScreen';
-import { BirthStarProfilesScreen } from './screens/BirthStarProfilesScreen';
-import { BirthStarResultScreen } from './screens/BirthStarResultScreen';
-
 export { BirthStarChip } from './components/BirthStarChip';
 export { FamilySection } from './components/FamilySection';
+export { BirthStarFormScreen } from './screens/BirthStarFormScreen';
+export { BirthStarProfilesScreen } from './screens/BirthStarProfilesScreen';
+export { BirthStarResultScreen } from './screens/BirthStarResultScreen';
 export { useStarBirthdayEntries } from './use-star-birthday-entries';
-
-export const birthStarScreens = {
-  BirthStarForm: BirthStarFormScreen,
-  BirthStarProfiles: BirthStarProfilesScreen,
-  BirthStarResult: BirthStarResultScreen,
-} satisfies FeatureScreens;

@@ -1,6 +1,2 @@
-import type { FeatureScreens } from '@/shared/navigation';
-
-import { DayScreen } from './screens/DayScreen';
-import { MonthScreen } from './screens/MonthScreen';
-
-export const calendarScreens = { Month: MonthScreen, Day: DayScreen } satisfies FeatureScreens;
+export { DayScreen } from './screens/DayScreen';
+export { MonthScreen } from './screens/MonthScreen';

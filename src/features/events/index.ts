@@ -1,9 +1,4 @@
-import type { FeatureScreens } from '@/shared/navigation';
-
-import { EventEditorScreen } from './screens/EventEditorScreen';
-import { EventSearchScreen } from './screens/EventSearchScreen';
-
 export { ReminderScheduler } from './components/ReminderScheduler';
+export { EventEditorScreen } from './screens/EventEditorScreen';
+export { EventSearchScreen } from './screens/EventSearchScreen';
 export { useEventEntries } from './use-event-entries';
-
-export const eventScreens = { EventEditor: EventEditorScreen, EventSearch: EventSearchScreen } satisfies FeatureScreens;

@@ -1,8 +1,3 @@
-import type { FeatureScreens } from '@/shared/navigation';
-
-import { FeedbackScreen } from './screens/FeedbackScreen';
-
 export { FeedbackQueueProvider } from './components/FeedbackQueueProvider';
+export { FeedbackScreen } from './screens/FeedbackScreen';
 export { useWaitingFeedbackCount } from './use-messages';
-
-export const feedbackScreens = { Feedback: FeedbackScreen } satisfies FeatureScreens;

@@ -1,14 +1,9 @@
-import type { FeatureScreens } from '@/shared/navigation';
-
-import { PlacesScreen } from './screens/PlacesScreen';
-
 export { CityPicker } from './components/CityPicker';
 export { DefaultPlaceSettingRow } from './components/DefaultPlaceSettingRow';
 export { FirstLaunchSheet } from './components/FirstLaunchSheet';
 export { LocationBanner } from './components/LocationBanner';
 export { PlaceChip } from './components/PlaceChip';
 export { PlacePrompt } from './components/PlacePrompt';
+export { PlacesScreen } from './screens/PlacesScreen';
 export { useLocationRefresh } from './use-location';
 export { useActivePlace, usePlaceName } from './use-places';
-
-export const placeScreens = { Places: PlacesScreen } satisfies FeatureScreens;

@@ -1,11 +1,3 @@
-import type { FeatureScreens } from '@/shared/navigation';
-
-import { AboutScreen } from './screens/AboutScreen';
-import { MoreScreen } from './screens/MoreScreen';
-import { SettingsScreen } from './screens/SettingsScreen';
-
-export const settingsScreens = {
-  More: MoreScreen,
-  Settings: SettingsScreen,
-  About: AboutScreen,
-} satisfies FeatureScreens;
+export { AboutScreen } from './screens/AboutScreen';
+export { MoreScreen } from './screens/MoreScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -1,11 +1,3 @@
-import type { FeatureScreens } from '@/shared/navigation';
-
-import { PnrScreen } from './screens/PnrScreen';
-import { TrainDetailScreen } from './screens/TrainDetailScreen';
-import { TrainsScreen } from './screens/TrainsScreen';
-
-export const trainScreens = {
-  Trains: TrainsScreen,
-  TrainDetail: TrainDetailScreen,
-  Pnr: PnrScreen,
-} satisfies FeatureScreens;
+export { PnrScreen } from './screens/PnrScreen';
+export { TrainDetailScreen } from './screens/TrainDetailScreen';
+export { TrainsScreen } from './screens/TrainsScreen';

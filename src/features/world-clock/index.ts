@@ -1,5 +1,1 @@
-import type { FeatureScreens } from '@/shared/navigation';
-
-import { WorldClockScreen } from './screens/WorldClockScreen';
-
-export const worldClockScreens = { WorldClock: WorldClockScreen } satisfies FeatureScreens;
+export { WorldClockScreen } from './screens/WorldClockScreen';

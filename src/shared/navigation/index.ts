@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
 import type { Birth } from '@/domain/birth-star';
 import type { Interval, IsoDate } from '@/domain/time';
@@ -42,9 +41,6 @@ export type RouteParams = {
 export type RouteName = keyof RouteParams;
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
-
-/** The screens that one feature contributes, by route name. */
-export type FeatureScreens = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
 
 /** Every route can be opened by name from every tab. Back returns to the screen that opened it. */
 export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
