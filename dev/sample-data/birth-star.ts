@@ -1,10 +1,9 @@
 import { type BirthStarProfile, createTimedBirth, createUntimedBirth } from '@/domain/birth-star';
 
-import { buildLocality, CHENNAI } from './places';
+import { buildLocality, CHENNAI, EDISON } from './places';
 import type { Seed } from './seed';
 
 const MADURAI = buildLocality('Madurai', 9.92, 78.12, 'Asia/Kolkata');
-const EDISON = buildLocality('Edison', 40.52, -74.41, 'America/New_York');
 
 export function seedProfiles(profiles: readonly BirthStarProfile[]): Seed {
   return ({ birthStarProfiles }) => birthStarProfiles.getState().saveRecords(profiles);

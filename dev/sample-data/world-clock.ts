@@ -1,11 +1,10 @@
 import type { NamedLocation } from '@/domain/places';
 
-import { buildLocality } from './places';
+import { buildLocality, EDISON } from './places';
 import type { Seed } from './seed';
 
 export const DUBAI = buildLocality('Dubai', 25.08, 55.31, 'Asia/Dubai');
 export const LONDON = buildLocality('London', 51.51, -0.13, 'Europe/London');
-export const EDISON = buildLocality('Edison', 40.52, -74.41, 'America/New_York');
 const SINGAPORE = buildLocality('Singapore', 1.29, 103.85, 'Asia/Singapore');
 const SYDNEY = buildLocality('Sydney', -33.87, 151.21, 'Australia/Sydney');
 

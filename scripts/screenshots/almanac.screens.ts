@@ -1,5 +1,5 @@
 import { SAMPLE_SEEDS } from '@dev/sample-data';
-import { buildLocality } from '@dev/sample-data/places';
+import { buildLocality, TROMSO } from '@dev/sample-data/places';
 import type { Scenario } from '@dev/scenario';
 import type { PreviewApp } from '@e2e/support/preview-app';
 
@@ -9,7 +9,6 @@ const APIA = buildLocality('Apia', -13.83, -171.77, 'Pacific/Apia');
 const REYKJAVIK = buildLocality('Reykjavik', 64.15, -21.94, 'Atlantic/Reykjavik');
 const SYDNEY = buildLocality('Sydney', -33.87, 151.21, 'Australia/Sydney');
 const THIRUVANANTHAPURAM = buildLocality('Thiruvananthapuram', 8.52, 76.94, 'Asia/Kolkata');
-const TROMSO = buildLocality('Tromsø', 69.65, 18.96, 'Europe/Oslo');
 
 /** Each of these is captured in the Day view and on the Almanac screen. */
 const SPECIAL_DAYS: Record<string, Scenario> = {

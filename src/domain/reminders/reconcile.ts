@@ -4,7 +4,7 @@ import { DAY_MS, type Instant } from '@/domain/time';
 import { getReminder, type Reminder } from './reminder';
 
 /** iOS keeps 64 scheduled notifications and the Android library 50. */
-export const MAX_SCHEDULED_COUNT = 48;
+const MAX_SCHEDULED_COUNT = 48;
 
 /**
  * An inexact alarm can fire hours late. A notification that is still listed after this delay has lost its alarm,

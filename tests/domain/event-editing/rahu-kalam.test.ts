@@ -1,9 +1,9 @@
 import { findOverlappingRahuKalam } from '@/domain/event-editing';
 import { toLocalDate } from '@/domain/time';
+import { TROMSO } from '@tests/fixtures/locations';
 import { buildTimedSchedule } from '@tests/support/events';
 
 const CHENNAI = { lat: 13.0827, lon: 80.2707, timeZone: 'Asia/Kolkata' };
-const TROMSO = { lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' };
 const RAHU_KALAM = { start: Date.parse('2027-01-14T13:44+05:30'), end: Date.parse('2027-01-14T15:09+05:30') };
 
 describe('findOverlappingRahuKalam', () => {

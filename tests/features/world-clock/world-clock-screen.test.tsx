@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { CHENNAI } from '@dev/sample-data/places';
-import { DUBAI, EDISON, LONDON, seedClockCities } from '@dev/sample-data/world-clock';
+import { CHENNAI, EDISON } from '@dev/sample-data/places';
+import { DUBAI, LONDON, seedClockCities } from '@dev/sample-data/world-clock';
 import { openFromMore, pressControl, renderApp } from '@tests/support';
 
 const listCityNames = () => screen.getAllByRole('listitem').map((row) => row.props['aria-label'].split(',')[0]);

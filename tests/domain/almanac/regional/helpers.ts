@@ -3,13 +3,7 @@ import { findFestivalsInRange } from '@/domain/almanac/regional/festivals';
 import type { GeoLocation } from '@/domain/places';
 import { toLocalDateTime } from '@/domain/time';
 
-export { CHENNAI, KIRITIMATI, TROMSO } from '@tests/fixtures/locations';
-
-export const DELHI = { lat: 28.6139, lon: 77.209, timeZone: 'Asia/Kolkata' };
-export const KOCHI = { lat: 9.93, lon: 76.26, timeZone: 'Asia/Kolkata' };
-export const KOLKATA = { lat: 22.57, lon: 88.36, timeZone: 'Asia/Kolkata' };
-export const EDISON = { lat: 40.52, lon: -74.41, timeZone: 'America/New_York' };
-export const AUCKLAND = { lat: -36.85, lon: 174.76, timeZone: 'Pacific/Auckland' };
+export * from '@tests/fixtures/locations';
 
 export function getYearRange(year: number) {
   return { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` };
