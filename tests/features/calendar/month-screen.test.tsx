@@ -1,7 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { listDates } from '@/domain/time';
+import { seedEvents } from '@dev/sample-data/events';
 import { findControl, pressControl, renderApp, swipePager } from '@tests/support';
+import { buildEvent } from '@tests/support/events';
 
 const listCellDates = () => screen.getAllByTestId(/^day-cell-/).map((cell) => cell.props.testID.slice(-10));
 
@@ -67,4 +69,14 @@ test('today moves to the next month at midnight', async () => {
   await app.setNow('2027-02-01T00:00+05:30');
   expect(screen.getByText('February 2027')).toBeOnTheScreen();
   expect(await findControl('Monday, 1 February 2027, Today')).toBeOnTheScreen();
+});
+
+test('a cell reads as its date, lunar day, holiday and event count', async () => {
+  const schedule = { allDay: true, start: '2027-01-26', end: '2027-01-26' };
+  await renderApp({
+    seeds: [seedEvents([buildEvent({ id: 'a', ...schedule }), buildEvent({ id: 'b', ...schedule })])],
+  });
+  expect(
+    await screen.findByLabelText('Tuesday, 26 January 2027, Krishna Panchami, Republic Day, 2 events'),
+  ).toBeOnTheScreen();
 });
