@@ -11,7 +11,9 @@ export function memoize<Parameters extends unknown[], Result>(
   const cache = new QuickLRU<string | number, Result>({ maxSize });
   return (...parameters) => {
     const key = getKey(...parameters);
-    const result = cache.get(key) ?? compute(...parameters);
+    const cachedResult = cache.get(key);
+    if (cachedResult !== undefined) return cachedResult;
+    const result = compute(...parameters);
     cache.set(key, result);
     return result;
   };
