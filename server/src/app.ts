@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { PgBoss } from 'pg-boss';
@@ -24,7 +23,7 @@ type AppDependencies = { config: Config; database: Database; jobQueue: PgBoss; l
 export function createApp({ config, database, jobQueue, logger }: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY);
-  app.use(createRequestLogger(logger), helmet(), compression());
+  app.use(createRequestLogger(logger), helmet());
 
   app.use(createRouter(HEALTH_ROUTES, database));
   app.use(

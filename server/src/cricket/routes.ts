@@ -6,7 +6,10 @@ import { HttpError } from '@/http/errors';
 import { defineRoute } from '@/http/route';
 
 import { getMatchDetail, getMatchList } from './cricket-feed';
-import { matchSchema } from './schemas';
+import { type Match, matchSchema } from './schemas';
+
+/** One body for each cached list, so that `sendJson` encodes it once for all viewers. */
+const listBodies = new WeakMap<Match[], { matches: Match[]; fetchedAt: string }>();
 
 const listMatchesRoute = defineRoute(
   {
@@ -20,7 +23,9 @@ const listMatchesRoute = defineRoute(
   },
   async (_input, context: FeedContext) => {
     const { value: matches, fetchedAt } = await getMatchList(context);
-    return { matches, fetchedAt: fetchedAt.toISOString() };
+    const body = listBodies.get(matches) ?? { matches, fetchedAt: fetchedAt.toISOString() };
+    listBodies.set(matches, body);
+    return body;
   },
 );
 

@@ -2,6 +2,7 @@ import { type Request, type RequestHandler, Router } from 'express';
 import type { z } from 'zod';
 
 import { type ErrorCode, HttpError } from './errors';
+import { sendJson } from './send-json';
 
 type RequestSchema = z.ZodObject<{ params?: z.ZodObject; query?: z.ZodObject; body?: z.ZodType }>;
 
@@ -23,11 +24,11 @@ export type RouteContract<Input extends RequestSchema = RequestSchema, Output ex
 };
 
 export type Route<Context> = RouteContract & {
-  handleRequest: (request: Request, context: Context) => Promise<unknown>;
+  handleRequest: (request: Request, context: Context) => Promise<object>;
 };
 
 /** Joins a contract to its handler, which receives the parsed request and returns the response body. */
-export function defineRoute<Input extends RequestSchema, Output extends z.ZodType, Context>(
+export function defineRoute<Input extends RequestSchema, Output extends z.ZodType<object>, Context>(
   contract: RouteContract<Input, Output>,
   handler: (input: z.output<Input>, context: Context) => Promise<z.output<Output>>,
 ): Route<Context> {
@@ -59,7 +60,7 @@ export function createRouter<Context>(
     };
     router[method](path.replace(/\{(\w+)\}/g, ':$1'), setHeaders, ...middleware, async (request, response) => {
       const body = await handleRequest(request, context);
-      response.status(status).json(body);
+      sendJson(request, response.status(status), body);
     });
   }
   return router;

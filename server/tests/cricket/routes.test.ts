@@ -89,6 +89,15 @@ describe('GET /cricket/matches', () => {
     expect(await fetchMatches({ rows: [...buildRows(25), { id: 7 }] })).toHaveLength(25);
   });
 
+  test('does not compress for a client that accepts no gzip', async () => {
+    const server = await startServerWithRows({ rows: buildRows(25) });
+
+    const { headers, body } = await server.request.get('/cricket/matches').set('Accept-Encoding', 'identity');
+
+    expect(headers['content-encoding']).toBeUndefined();
+    expect(body.matches.length).toBeGreaterThan(0);
+  });
+
   test('compresses a long list', async () => {
     const server = await startServerWithRows({ rows: buildRows(25) });
 
