@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { floorToMinute, type Instant, type IsoDate, toLocalDate } from '@/domain/time';
+import { clampDate, floorToMinute, type Instant, type IsoDate, toLocalDate } from '@/domain/time';
 
 import { useServices } from './services-context';
 
@@ -16,8 +16,12 @@ export function useDeviceTimeZone(): string {
   return useSyncExternalStore(clock.subscribe, device.getTimeZone);
 }
 
-/** Returns the current date in `timeZone`, by default the device's, and renders again only when that date changes. */
+/**
+ * Returns the current date in `timeZone`, by default the device's, and renders again only when that date changes.
+ * A clock that is set outside the supported years gives MIN_DATE or MAX_DATE.
+ */
 export function useToday(timeZone?: string): IsoDate {
   const { clock, device } = useServices();
-  return useSyncExternalStore(clock.subscribe, () => toLocalDate(clock.getNow(), timeZone ?? device.getTimeZone()));
+  const getToday = (): IsoDate => clampDate(toLocalDate(clock.getNow(), timeZone ?? device.getTimeZone()));
+  return useSyncExternalStore(clock.subscribe, getToday);
 }

@@ -64,6 +64,14 @@ describe('in December 2100', () => {
   });
 });
 
+test.each([
+  ['1850', 'January 1900'],
+  ['2150', 'December 2100'],
+])('a device clock in %s opens %s', async (year, expectedMonth) => {
+  await renderApp({ now: `${year}-06-15T12:00+05:30` });
+  expect(screen.getByText(expectedMonth)).toBeOnTheScreen();
+});
+
 test('today moves to the next month at midnight', async () => {
   const app = await renderApp({ now: '2027-01-31T23:59+05:30' });
   await app.setNow('2027-02-01T00:00+05:30');

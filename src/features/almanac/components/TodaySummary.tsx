@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { computeAlmanacDay, computeMoonPhase, getRahuKalam } from '@/domain/almanac';
-import { clampDate } from '@/domain/time';
 import type { DayProps } from '@/features/almanac/day-props';
 import { useDayFormatters } from '@/features/almanac/use-day-formatters';
 import { useActivePlace, usePlaceName } from '@/features/places';
@@ -15,7 +14,7 @@ import { Card, MoonDisc, Text, Touchable } from '@/shared/ui';
 /** The card under the month grid. */
 export function TodaySummary(): ReactElement | null {
   const place = useActivePlace();
-  const today = clampDate(useToday());
+  const today = useToday();
   return place && <SummaryCard date={today} place={place} />;
 }
 

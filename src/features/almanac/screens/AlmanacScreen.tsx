@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { clampDate, type IsoDate } from '@/domain/time';
+import type { IsoDate } from '@/domain/time';
 import { AlmanacContent } from '@/features/almanac/components/AlmanacContent';
 import { AlmanacToolbar } from '@/features/almanac/components/AlmanacToolbar';
 import { DateBar } from '@/features/almanac/components/DateBar';
@@ -14,7 +14,7 @@ import { BackHeader, Screen, ScrollBody, TabHeader } from '@/shared/ui';
 export function AlmanacScreen({ route }: ScreenProps<'Almanac'>): ReactElement {
   const { t } = useTranslation();
   const place = useActivePlace();
-  const today = clampDate(useToday(place?.timeZone));
+  const today = useToday(place?.timeZone);
   // While it is `null`, the screen follows the place's current date.
   const [selectedDate, setSelectedDate] = useState(route.params?.date ?? null);
   const date = selectedDate ?? today;
