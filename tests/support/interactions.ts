@@ -72,6 +72,11 @@ export async function openDay(date: string) {
   await fireEvent.press(await screen.findByTestId(`day-cell-${date}`));
 }
 
-export async function swipePager(testId: 'month-pager' | 'day-pager', translationX: number) {
-  await act(() => fireGestureHandler(getByGestureTestId(testId), [{ translationX, velocityX: 0 }]));
+/** Swipes once for each of `translationsX`, without a render between the swipes. */
+export async function swipePager(testId: 'month-pager' | 'day-pager', ...translationsX: number[]) {
+  await act(() => {
+    for (const translationX of translationsX) {
+      fireGestureHandler(getByGestureTestId(testId), [{ translationX, velocityX: 0 }]);
+    }
+  });
 }

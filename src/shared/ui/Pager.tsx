@@ -31,11 +31,15 @@ export function Pager({ pageIndex, pageCount, onPageIndexChange, renderPage, tes
   const [width, onLayout] = useLayoutWidth();
   /** The scroll position, in pages. */
   const position = useSharedValue(pageIndex);
+  /** The page that `position` moves to. It leads `pageIndex` while the JS thread still renders an earlier swipe. */
+  const targetIndex = useSharedValue(pageIndex);
 
   useLayoutEffect(() => {
+    if (targetIndex.get() === pageIndex) return;
+    targetIndex.set(pageIndex);
     const isAdjacent = Math.abs(position.get() - pageIndex) <= 1;
     position.set(isAdjacent ? withTiming(pageIndex, { duration: ANIMATION_MS }) : pageIndex);
-  }, [pageIndex, position]);
+  }, [pageIndex, position, targetIndex]);
 
   const panGesture = usePanGesture({
     testID,
@@ -43,15 +47,17 @@ export function Pager({ pageIndex, pageCount, onPageIndexChange, renderPage, tes
     failOffsetY: [-16, 16],
     onUpdate: ({ translationX }) => {
       'worklet';
-      position.set(clamp(pageIndex - translationX / width, 0, pageCount - 1));
+      position.set(clamp(targetIndex.get() - translationX / width, 0, pageCount - 1));
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
       const distance = translationX + velocityX * PROJECTION_SECONDS;
       const step = canceled || Math.abs(distance) < SWIPE_THRESHOLD ? 0 : -Math.sign(distance);
-      const targetIndex = clamp(pageIndex + step, 0, pageCount - 1);
-      position.set(withTiming(targetIndex, { duration: ANIMATION_MS }));
-      if (targetIndex !== pageIndex) scheduleOnRN(onPageIndexChange, targetIndex);
+      const nextIndex = clamp(targetIndex.get() + step, 0, pageCount - 1);
+      position.set(withTiming(nextIndex, { duration: ANIMATION_MS }));
+      if (nextIndex === targetIndex.get()) return;
+      targetIndex.set(nextIndex);
+      scheduleOnRN(onPageIndexChange, nextIndex);
     },
   });
 

@@ -45,6 +45,12 @@ test('a swipe to the left shows the next month', async () => {
   expect(screen.getByText('February 2027')).toBeOnTheScreen();
 });
 
+test('a second swipe counts when the first has not rendered yet', async () => {
+  await renderApp();
+  await swipePager('month-pager', -200, -200);
+  expect(screen.getByText('March 2027')).toBeOnTheScreen();
+});
+
 test('Today returns to the current month', async () => {
   await renderApp();
   await pressControl('Next month');
