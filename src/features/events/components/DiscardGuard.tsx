@@ -10,7 +10,13 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  // iOS never presents a dialog that mounts while a sheet is open, so each attempt to leave mounts a new one.
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    setBlockedAction(data.action);
+    setAttemptCount(attemptCount + 1);
+  });
 
   function resumeNavigation(action: NavigationAction): void {
     setBlockedAction(null);
@@ -21,6 +27,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
 
   return (
     <Dialog
+      key={attemptCount}
       title={t('events.discard.title')}
       actions={[
         { label: t('events.discard.confirm'), variant: 'danger', onPress: () => resumeNavigation(blockedAction) },
