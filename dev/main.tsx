@@ -6,6 +6,7 @@ import { App } from '@/app/App';
 import { suppressClicksAfterDrags } from './preview/drag-clicks';
 import { registerFonts } from './preview/fonts';
 import { Panel } from './preview/panel/Panel';
+import { exemptPanelFromFocusTraps } from './preview/panel/panel-focus';
 import { Phone } from './preview/Phone';
 import { createPreviewStandIns } from './preview/preview-stand-ins';
 import { createDeviceFetch } from './stand-ins/fetch';
@@ -23,6 +24,7 @@ window.fetch = createDeviceFetch(standIns, window.fetch.bind(window));
 
 registerFonts();
 suppressClicksAfterDrags();
+exemptPanelFromFocusTraps();
 
 renderInto(
   'app',

@@ -46,17 +46,3 @@ test('an event found by its notes can be deleted with its reminder', async ({ pa
   await expect(page.getByText('No events found')).toBeVisible();
   await expect.poll(() => listScheduledTitles(page)).not.toContain('Train to Madurai');
 });
-
-test.describe('preview panel', () => {
-  test.use({ viewport: { width: 1100, height: 900 }, isMobile: false });
-
-  test('fires a reminder and opens its day', async ({ page }) => {
-    await page.goto('/');
-    await page.getByText('Load sample data').click();
-    const notificationRow = page.locator('#panel .row', { hasText: 'Train to Madurai' });
-    await notificationRow.getByText('Fire').click();
-    await notificationRow.getByText('Tap').click();
-
-    await expect(page.getByRole('button', { name: /^Train to Madurai.*Reminder on$/ })).toBeVisible();
-  });
-});

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { SAMPLE_SEEDS } from '@dev/sample-data';
 import { applySeeds } from '@dev/sample-data/seed';
@@ -8,10 +7,9 @@ import type { StandIns } from '@dev/stand-ins';
 import { DeviceSection } from './DeviceSection';
 import { GoogleSection } from './GoogleSection';
 import { NotificationsSection } from './NotificationsSection';
+import { ShareSection } from './ShareSection';
 
 export function Panel({ standIns }: { standIns: StandIns }): ReactElement {
-  const sharedText = useStore(standIns.shareSheet.lastSharedText);
-
   async function loadSampleData(): Promise<void> {
     await applySeeds(standIns, SAMPLE_SEEDS);
     location.reload();
@@ -34,12 +32,7 @@ export function Panel({ standIns }: { standIns: StandIns }): ReactElement {
       </section>
       <NotificationsSection standIns={standIns} />
       <GoogleSection standIns={standIns} />
-      {sharedText !== null && (
-        <section>
-          <h2>Share sheet</h2>
-          <pre>{sharedText}</pre>
-        </section>
-      )}
+      <ShareSection standIns={standIns} />
     </>
   );
 }
