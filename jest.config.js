@@ -25,5 +25,7 @@ module.exports = {
   },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  // Each screen test file loads the whole app, and a worker keeps that memory until it restarts.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 60_000,
 };
