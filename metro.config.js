@@ -1,3 +1,6 @@
+// Metro's dev server calls this function, which Node 20 lacks.
+require('core-js/actual/promise/with-resolvers');
+
 const path = require('node:path');
 
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
