@@ -9,6 +9,9 @@ import { Panel } from './preview/panel/Panel';
 import { exemptPanelFromFocusTraps } from './preview/panel/panel-focus';
 import { Phone } from './preview/Phone';
 import { createPreviewStandIns } from './preview/preview-stand-ins';
+import { consumeRestartMode } from './preview/restart';
+import { SAMPLE_SEEDS } from './sample-data';
+import { applySeeds } from './sample-data/seed';
 import { createDeviceFetch } from './stand-ins/fetch';
 import { FakeTimePicker } from './stand-ins/TimePicker';
 
@@ -18,7 +21,11 @@ function renderInto(elementId: string, content: ReactElement): void {
   createRoot(element).render(content);
 }
 
+const restartMode = consumeRestartMode();
+if (restartMode === 'freshInstall') localStorage.clear();
 const standIns = createPreviewStandIns();
+if (restartMode === 'sampleData') await applySeeds(standIns, SAMPLE_SEEDS);
+
 window.standIns = standIns;
 window.fetch = createDeviceFetch(standIns, window.fetch.bind(window));
 

@@ -28,3 +28,11 @@ test('scrolls to the text that the app shares', async ({ page }) => {
   await page.getByRole('button', { name: 'Share' }).click();
   await expect(page.getByText('Share sheet')).toBeInViewport();
 });
+
+test('a fresh install erases the sample data', async ({ page }) => {
+  await page.getByText('Load sample data').click();
+  await page.getByText('Train to Madurai').first().waitFor();
+  await page.getByText('Fresh install').click();
+  await expect(page.getByText('Welcome to Udaya')).toBeVisible();
+  await expect(page.getByText('Train to Madurai')).toHaveCount(0);
+});

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SAMPLE_SEEDS } from '@dev/sample-data';
-import { applySeeds } from '@dev/sample-data/seed';
+import { restartPreview } from '@dev/preview/restart';
 import type { StandIns } from '@dev/stand-ins';
 
 import { DeviceSection } from './DeviceSection';
@@ -10,24 +9,14 @@ import { NotificationsSection } from './NotificationsSection';
 import { ShareSection } from './ShareSection';
 
 export function Panel({ standIns }: { standIns: StandIns }): ReactElement {
-  async function loadSampleData(): Promise<void> {
-    await applySeeds(standIns, SAMPLE_SEEDS);
-    location.reload();
-  }
-
-  function eraseData(): void {
-    localStorage.clear();
-    location.reload();
-  }
-
   return (
     <>
       <DeviceSection standIns={standIns} />
       <section>
         <h2>Data</h2>
         <div className="row">
-          <button onClick={() => void loadSampleData()}>Load sample data</button>
-          <button onClick={eraseData}>Fresh install</button>
+          <button onClick={() => restartPreview('sampleData')}>Load sample data</button>
+          <button onClick={() => restartPreview('freshInstall')}>Fresh install</button>
         </div>
       </section>
       <NotificationsSection standIns={standIns} />
