@@ -1,5 +1,5 @@
+import { cacheByDay } from '@/domain/almanac/day-cache';
 import { findAlmanacDayStart, findDaylight } from '@/domain/almanac/rise-set';
-import { memoize } from '@/domain/memoize';
 import type { GeoLocation } from '@/domain/places';
 import { addDays, type Instant, type Interval, type IsoDate, toInstant, toLocalDate } from '@/domain/time';
 
@@ -12,6 +12,9 @@ type SolarDay = {
   isPolar: boolean;
 };
 
+/** Covers the search for a whole year's festivals. */
+const MAX_CACHED_DAY_COUNT = 500;
+
 function computeSolarDay(date: IsoDate, place: GeoLocation): SolarDay {
   const daylight = findDaylight(date, place);
   if (daylight !== null) return { start: daylight.start, daylight, isPolar: false };
@@ -22,9 +25,7 @@ function computeSolarDay(date: IsoDate, place: GeoLocation): SolarDay {
   };
 }
 
-export const findSolarDay = memoize(computeSolarDay, (date, { lat, lon, timeZone }) =>
-  [date, lat, lon, timeZone].join(),
-);
+export const findSolarDay = cacheByDay(computeSolarDay, MAX_CACHED_DAY_COUNT);
 
 /** Returns the date of the almanac day, from sunrise to sunrise, that contains `instant`. */
 export function findAlmanacDate(instant: Instant, place: GeoLocation): IsoDate {
