@@ -29,6 +29,7 @@ export * from './MoonDisc';
 export * from './OptionRow';
 export * from './OptionSheet';
 export * from './Pager';
+export { LabelValueLayout } from './Row';
 export * from './Screen';
 export * from './SearchField';
 export * from './SectionTitle';

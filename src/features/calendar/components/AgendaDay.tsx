@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getWeekday, type IsoDate, parseDate } from '@/domain/time';
 import { useFormatters } from '@/shared/i18n';
 import { PAGE_MARGIN } from '@/shared/theme';
-import { type CalendarEntry, CompactView, Text } from '@/shared/ui';
+import { type CalendarEntry, CompactView, LabelValueLayout, Text } from '@/shared/ui';
 
 import { EntryBar } from './EntryBar';
 import { EntryButton } from './EntryButton';
@@ -43,14 +43,14 @@ export function AgendaDay({ date, isToday, entries, onOpenDay }: Props): ReactEl
             style={styles.entry}
           >
             <EntryBar kind={entry.kind} />
-            <View style={styles.texts}>
+            <LabelValueLayout>
               <Text weight="medium" numberOfLines={3}>
                 {entry.title}
               </Text>
               <Text variant="caption" color="textMuted">
                 {entry.summary}
               </Text>
-            </View>
+            </LabelValueLayout>
           </EntryButton>
         ))}
       </View>
@@ -64,12 +64,4 @@ const styles = StyleSheet.create({
   weekday: { marginTop: -3 },
   entries: { flex: 1 },
   entry: { paddingVertical: 7, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
 });
