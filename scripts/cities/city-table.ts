@@ -45,7 +45,7 @@ function buildStateSearchText({ state, stateCode, countryCode }: CorrectedCity):
 }
 
 /** Returns the first city with each key as its representative, and for each city the index of its representative. */
-function deduplicate(
+function deduplicateCities(
   cities: CorrectedCity[],
   getKey: (city: CorrectedCity) => string,
 ): { representatives: CorrectedCity[]; indices: number[] } {
@@ -62,14 +62,14 @@ function rankCities(cities: CorrectedCity[]): CorrectedCity[] {
   const sortedCities = cities
     .map((city) => ({ ...city, ...roundCoordinates(city, COORDINATE_DECIMAL_COUNT) }))
     .sort((first, second) => computeWeight(second) - computeWeight(first));
-  return deduplicate(sortedCities, buildLocationId).representatives;
+  return deduplicateCities(sortedCities, buildLocationId).representatives;
 }
 
 export function buildCityTable(unsortedCities: CorrectedCity[]): CityTable {
   const cities = rankCities(unsortedCities);
-  const states = deduplicate(cities, ({ countryCode, state }) => `${countryCode}.${state}`);
-  const districts = deduplicate(cities, ({ district }) => district);
-  const timeZones = deduplicate(cities, ({ timeZone }) => timeZone);
+  const states = deduplicateCities(cities, ({ countryCode, state }) => `${countryCode}.${state}`);
+  const districts = deduplicateCities(cities, ({ district }) => district);
+  const timeZones = deduplicateCities(cities, ({ timeZone }) => timeZone);
   return {
     cities: {
       names: cities.map(({ name }) => name),

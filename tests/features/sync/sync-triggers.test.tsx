@@ -5,7 +5,7 @@ import { openTab, pressControl, renderApp, returnToForeground } from '@tests/sup
 import { buildGoogleEvent } from '@tests/support/google';
 import { signInFromSettings } from '@tests/support/sync-interactions';
 
-async function reconnect(app) {
+async function reconnectDevice(app) {
   await app.setOnline(false);
   await app.setOnline(true);
 }
@@ -13,7 +13,7 @@ async function reconnect(app) {
 test.each([
   ['at launch', (app) => app.restartApp()],
   ['on return to the foreground', returnToForeground],
-  ['on reconnect', reconnect],
+  ['on reconnect', reconnectDevice],
 ])('syncs %s', async (_description, fireTrigger) => {
   const app = await renderApp();
   await signInFromSettings();
